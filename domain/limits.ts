@@ -1,0 +1,30 @@
+/** Every stated limit. Text lengths count code points after trimming. */
+export const limits = {
+  name: 100,
+  place: 200,
+  text: 2000,
+  note: 500,
+  passwordMin: 8,
+  passwordMax: 200,
+  issueTitleMin: 3,
+  defectTextMin: 10,
+  documentName: 200,
+  question: 300,
+
+  updatePhotos: 20,
+  issuePhotos: 10,
+  stages: 40,
+  checklistItems: 60,
+  findings: 50,
+  questions: 20,
+  options: 10,
+  page: 100,
+  adminOpenProjects: 100,
+
+  reopenDays: 14,
+  automaticSurveyDays: 30,
+  photoSide: 2048,
+  photoQuality: 0.8,
+  fileMegabytes: 25,
+  fileBytes: 25 * 1024 * 1024,
+} as const;

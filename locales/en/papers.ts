@@ -1,0 +1,27 @@
+export const papers = {
+  certificate: {
+    title: 'Stage acceptance certificate',
+    name: 'Acceptance certificate, stage %{order}',
+    house: 'House',
+    stage: 'Stage',
+    amount: 'Amount',
+    acceptedBy: 'Accepted by',
+    acceptedAt: 'Accepted on (Thai time)',
+    note: 'Signature note',
+    checklist: 'Checklist',
+    rounds: 'Earlier inspections',
+    round: 'Round %{round}',
+    fixed: 'Resolved',
+    unfixed: 'Open at acceptance',
+    reservations: 'Reservations',
+    photos: 'Photos',
+    footer: 'A record of what was accepted in the Saoek app',
+  },
+  export: {
+    submittedAt: 'Submitted (Thai time)',
+    customer: 'Customer',
+    project: 'Project',
+    survey: 'Survey',
+    followUp: 'Follow-up',
+  },
+};

@@ -1,0 +1,15 @@
+import type { Money } from '@/domain/money';
+
+const KILOBYTE = 1024;
+
+/** "1200000.00" as "1,200,000". Satang show only where there are some. */
+export function groupDigits(amount: Money): string {
+  return amount.replace(/\B(?=(\d{3})+\.)/g, ',').replace(/\.00$/, '');
+}
+
+export const formatBaht = (amount: Money): string => groupDigits(amount).replace(/^-?/, '$&฿');
+
+export function formatSize(bytes: number): string {
+  const kilobytes = Math.ceil(bytes / KILOBYTE);
+  return kilobytes < 1000 ? `${kilobytes} KB` : `${(bytes / KILOBYTE ** 2).toFixed(1)} MB`;
+}
