@@ -1,0 +1,71 @@
+import { whyNotChangeDocument } from '@/domain/documentRules';
+import { documentChange, type Document } from '@/domain/documents';
+import { safeFileName } from '@/utils/fileNames';
+import { reachProject, reachProjectOf } from '../access/projects';
+import { route, type Call } from '../access/viewer';
+import { bodyOf, idOf } from '../http/input';
+import { projectList } from '../http/lists';
+import { enforce, found } from '../http/refusal';
+import { created, openRoute, type Route } from '../http/route';
+import { sendMedia } from '../media/send';
+import { withUpload } from '../media/upload';
+import { blankNotices } from '../notifications/sql';
+import { membersOf } from '../projects/sql';
+import { writeProject, type ProjectWrite } from '../writes/write';
+import { documents, documentWithKey, updateDocument, withdrawDocument } from './sql';
+import { storeDocument } from './upload';
+
+async function reachFile(call: Call): Promise<Document & { key: string }> {
+  await reachProjectOf(call, documents);
+  return found(await documentWithKey(call.service.db, idOf(call)));
+}
+
+async function writeDocument<T>(call: Call, work: (write: ProjectWrite, document: Document) => Promise<T>): Promise<T> {
+  return writeProject(call, await reachProjectOf(call, documents, 'manageDocuments'), async (write) => {
+    const document = found(await documents.byId(write.db, idOf(call)));
+    enforce(whyNotChangeDocument(document));
+    return work(write, document);
+  });
+}
+
+export const documentRoutes: Route[] = [
+  route('get', '/documents/:id/file', async (call) => {
+    const { key, name, mime, sha256 } = await reachFile(call);
+    call.res.attachment(safeFileName(name, mime));
+    // The app keeps its own copy, which a withdrawal removes. One in an HTTP cache would stay.
+    await sendMedia(call, key, 'file', {
+      'Content-Type': mime,
+      ETag: `"${sha256}"`,
+      'Cache-Control': 'private, no-store',
+    });
+  }),
+
+  route('get', '/documents/:id/thumb', async (call) => {
+    const { key, thumbUrl } = await reachFile(call);
+    found(thumbUrl);
+    await sendMedia(call, key, 'thumbnail');
+  }),
+
+  openRoute('get', '/projects/:id/documents', projectList(documents)),
+
+  route('post', '/projects/:id/documents', async (call) => {
+    const projectId = await reachProject(call, 'manageDocuments');
+    return created(
+      call,
+      withUpload(call, 'file', (upload) => storeDocument(call, projectId, upload)),
+    );
+  }),
+
+  route('patch', '/documents/:id', (call) =>
+    writeDocument(call, (write, document) => updateDocument(write, { ...document, ...bodyOf(call, documentChange) })),
+  ),
+
+  route('delete', '/documents/:id', (call) =>
+    writeDocument(call, async (write, document) => {
+      await withdrawDocument(write, document);
+      // A file sent to the wrong house can give away another family's business by its name alone.
+      const readers = (await membersOf(write.db, write.project.id)).map((member) => member.userId);
+      await blankNotices(write.db, readers, document.id, write.project.name);
+    }),
+  ),
+];

@@ -1,0 +1,15 @@
+import { DAY_MS } from '@/domain/calendar';
+import type { Service } from '../service';
+
+const GRACE_DAYS = 30;
+
+/** Removes files that no row names, such as an upload cut off by a crash, once they are too old to be under way. */
+export async function sweepMedia({ db, media, now }: Service, folder: string): Promise<void> {
+  const old = await media.keysOlderThan(folder, new Date(now().getTime() - GRACE_DAYS * DAY_MS));
+  const orphans = await db.all<{ key: string }>(
+    `select distinct key from unnest($1::uuid[]) key
+     where not exists (select from photos where file_key = key) and not exists (select from documents where file_key = key)`,
+    old,
+  );
+  for (const { key } of orphans) await media.discard(key);
+}
