@@ -5,7 +5,7 @@ import { limits } from './limits';
 export const documentType = z.enum(['contract', 'plan', 'receipt', 'quotation', 'other']);
 export type DocumentType = z.infer<typeof documentType>;
 
-const documentMime = z.enum(['application/pdf', 'image/jpeg', 'image/png']);
+export const documentMime = z.enum(['application/pdf', 'image/jpeg', 'image/png']);
 export type DocumentMime = z.infer<typeof documentMime>;
 
 export const document = z.object({
