@@ -1,9 +1,9 @@
 import type { Role } from './accounts';
 import type { Appointment, AppointmentMove } from './appointments';
+import { HOUR_MS } from './calendar';
 import { may } from './permissions';
 import { problem, type Problem } from './problem';
 
-const HOUR_MS = 3_600_000;
 const REMINDER_HOURS = [24, 2];
 
 export const isSettled = ({ status }: Pick<Appointment, 'status'>): boolean =>

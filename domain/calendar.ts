@@ -1,6 +1,7 @@
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
 /** Thailand is seven hours ahead of UTC all year. Sites, plans and appointments all run on its clock. */
-export const BANGKOK_OFFSET_MS = 7 * 3_600_000;
-export const DAY_MS = 86_400_000;
+export const BANGKOK_OFFSET_MS = 7 * HOUR_MS;
 
 /** The date in Bangkok at an instant, as YYYY-MM-DD. */
 export function bangkokDay(instant: string | Date): string {

@@ -36,7 +36,7 @@ export function surveyPhase(
 
 type AnswerFault = 'answer_missing' | 'answer_repeated' | 'bad_rating' | 'bad_option' | 'bad_answer_text';
 
-function faultIn(question: Question, given: Answer[]): AnswerFault | null {
+export function faultIn(question: Question, given: Answer[]): AnswerFault | null {
   if (given.length > 1) return 'answer_repeated';
   if (!given.length) return question.kind === 'text' ? null : 'answer_missing';
   const [{ value }] = given;

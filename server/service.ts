@@ -1,3 +1,4 @@
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import type { RateLimits } from './auth/rateLimits';
 import type { Tokens } from './auth/tokens';
@@ -15,6 +16,8 @@ export interface Dependencies {
   mailer: Mailer;
   sms?: SmsGateway;
   push?: PushSender;
+  /** Runs ahead of every route, such as for a gateway's own endpoints. */
+  middleware?: RequestHandler;
 }
 
 /** What routes and jobs work with. */

@@ -88,7 +88,7 @@ export class Session {
       await this.device.secrets.set(CREDENTIALS_KEY, JSON.stringify(fresh));
       await this.state.get().workspace?.close();
       await this.open(fresh, answer.user);
-      await this.revoke().catch(() => undefined);
+      this.revoke().catch(() => undefined);
     });
   }
 

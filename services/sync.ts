@@ -1,3 +1,4 @@
+import { id as idSchema } from '@/domain/fields';
 import { limits } from '@/domain/limits';
 import { syncAnswer } from '@/domain/sync';
 import { failureOf } from './api/errors';
@@ -44,6 +45,8 @@ export class Sync {
 
   /** An admin sees every project, and the device holds the few that they opened last. */
   async open(projectId: string): Promise<void> {
+    // A mistyped link must not get into the list, or the server would refuse every sync.
+    if (!idSchema.safeParse(projectId).success) return;
     const others = (this.parts.kept.get('openedProjects') ?? []).filter((id) => id !== projectId);
     await this.parts.kept.set('openedProjects', [projectId, ...others].slice(0, OPENED_PROJECTS_KEPT));
     await this.now();

@@ -9,6 +9,8 @@ export function groupDigits(amount: Money): string {
 
 export const formatBaht = (amount: Money): string => groupDigits(amount).replace(/^-?/, '$&฿');
 
+export const formatShare = (share: number): string => `${Math.round(share * 100)}%`;
+
 export function formatSize(bytes: number): string {
   const kilobytes = Math.ceil(bytes / KILOBYTE);
   return kilobytes < 1000 ? `${kilobytes} KB` : `${(bytes / KILOBYTE ** 2).toFixed(1)} MB`;

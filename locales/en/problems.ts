@@ -110,4 +110,7 @@ export const problems = {
   bad_rating: 'Question %{number} (%{prompt}) takes a whole number from 1 to 5',
   bad_option: 'Question %{number} (%{prompt}) has no such option',
   bad_answer_text: 'Question %{number} (%{prompt}) takes plain text of at most %{max} characters',
+  cancelled: 'You stopped this before it was sent',
+  file_gone: 'A file is no longer on this device. Please attach it again',
+  refused_on_the_way: 'The network refused this before it reached the server. Try another connection',
 };

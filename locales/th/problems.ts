@@ -104,4 +104,7 @@ export const problems: Thai<typeof english> = {
   bad_rating: 'ข้อ %{number} (%{prompt}) ต้องเป็นจำนวนเต็ม 1 ถึง 5',
   bad_option: 'ข้อ %{number} (%{prompt}) ไม่มีตัวเลือกนี้',
   bad_answer_text: 'ข้อ %{number} (%{prompt}) ต้องเป็นข้อความไม่เกิน %{max} ตัวอักษร',
+  cancelled: 'คุณหยุดส่งรายการนี้ไว้',
+  file_gone: 'ไม่พบไฟล์ในเครื่องแล้ว กรุณาแนบใหม่',
+  refused_on_the_way: 'เครือข่ายปฏิเสธรายการนี้ก่อนถึงเซิร์ฟเวอร์ ลองใช้เครือข่ายอื่น',
 };

@@ -43,7 +43,9 @@ export function createApp(service: Service, routes: Route[]): Express {
   // The server sends no pages, so Helmet's other headers would protect nothing.
   app.use(logRequests(service.log), helmet.xContentTypeOptions(), helmet.strictTransportSecurity(), compression());
 
-  const readJson = express.json({ limit: MAX_JSON });
+  if (service.middleware) app.use(service.middleware);
+
+const readJson = express.json({ limit: MAX_JSON });
   for (const { method, path, handle } of routes) {
     const answer: RequestHandler = async (req, res) => send(res, await handle({ service, req, res }));
     app[method](path, method === 'get' ? [answer] : [readJson, answer]);

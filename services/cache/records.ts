@@ -5,8 +5,6 @@ import type { Reader, Transaction } from './database';
 export type Local<K extends Kind> = RecordOf[K] & {
   /** The outbox item that has yet to make this so. */
   pending?: string;
-  /** Where a photo that is not uploaded yet lies. */
-  localPath?: string;
 };
 
 export interface Filter {

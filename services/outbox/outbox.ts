@@ -63,10 +63,10 @@ export class Outbox {
   }
 
   /**
-   * Queues commands. The form's draft goes with them, to come back if they are refused. If that draft was itself a
-   * refused item's, they replace the item.
+   * Queues commands. If they are `editable`, the form's draft goes with them, to come back if they are refused. If that
+   * draft was itself a refused item's, they replace the item.
    */
-  add(commands: Command[], draftKey?: string): Promise<void> {
+  add(commands: Command[], draftKey?: string, editable = commands.length === 1): Promise<void> {
     const { kept, newId } = this.parts;
     return this.change(async (tx) => {
       for (const command of commands) {
@@ -77,7 +77,7 @@ export class Outbox {
           JSON.stringify(command),
           new Date().toISOString(),
         );
-        if (draftKey && commands.length === 1) await kept.setIn(tx, `draft:${id}`, kept.get(`draft:${draftKey}`));
+        if (draftKey && editable) await kept.setIn(tx, `draft:${id}`, kept.get(`draft:${draftKey}`));
       }
       if (draftKey) await this.removeIn(tx, [draftKey]);
     });

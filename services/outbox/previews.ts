@@ -144,13 +144,7 @@ export async function showPreview(
     async addPhotos(sourceType, stageId = null) {
       if (!projectId) return;
       const source = { projectId, stageId, category, sourceType, sourceId: targetId, uploadedBy: by.id, pending };
-      const shown = photos.map(({ path, ...photo }) => ({
-        ...photo,
-        ...source,
-        url: '',
-        thumbUrl: '',
-        localPath: path,
-      }));
+      const shown = photos.map((photo) => ({ ...photo, ...source, url: '', thumbUrl: '' }));
       await putPreviews(tx, 'photo', shown);
     },
   };

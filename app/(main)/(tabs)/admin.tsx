@@ -1,0 +1,1 @@
+export { AdminTab as default } from '@/components/admin/AdminTab';

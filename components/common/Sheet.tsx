@@ -1,0 +1,111 @@
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '@/constants/styles';
+import { radius, size, space } from '@/constants/theme';
+import { useText } from '@/hooks/useText';
+import { Button, IconButton, type ButtonProps } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  closeLabel?: string;
+  confirm?: ButtonProps;
+  children?: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, closeLabel, confirm, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { t } = useText();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View style={[styles.sheet, { paddingBottom: bottom + space.l }]}>
+          <View style={styles.handle} />
+          <Text role="heading" size="heading" bold style={styles.title}>
+            {title}
+          </Text>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <Row wrap>
+            <Button
+              grow={1}
+              kind="soft"
+              tone="neutral"
+              label={closeLabel ?? t(confirm ? 'common.notNow' : 'common.close')}
+              onPress={onClose}
+            />
+            {confirm && <Button {...confirm} grow={4} />}
+          </Row>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends ButtonProps {
+  question: string;
+  consequence: string;
+  iconOnly?: boolean;
+}
+
+/** A button for what cannot be undone: it asks first. */
+export function ConfirmButton({ question, consequence, iconOnly, ...button }: ConfirmProps): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const ask = { ...button, onPress: () => setAsking(true) };
+  function onPress(): void {
+    setAsking(false);
+    button.onPress();
+  }
+  return (
+    <>
+      {iconOnly && button.icon ? <IconButton {...ask} icon={button.icon} /> : <Button {...ask} />}
+      {asking && (
+        <Sheet
+          title={question}
+          onClose={() => setAsking(false)}
+          confirm={{ label: button.label, tone: button.tone === 'danger' ? 'danger' : 'primary', onPress }}
+        >
+          <Text>{consequence}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  sheet: {
+    width: '100%',
+    maxWidth: size.form + 100,
+    maxHeight: '88%',
+    gap: space.m,
+    padding: space.l,
+    paddingTop: space.s,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: tones.neutral.fill,
+  },
+  title: { flexShrink: 0 },
+  content: { gap: space.m, paddingBottom: space.xs },
+}));

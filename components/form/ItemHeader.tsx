@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useText } from '@/hooks/useText';
+import { IconButton } from '../common/Button';
+import { Row } from '../common/Layout';
+import { ConfirmButton } from '../common/Sheet';
+import { Text } from '../common/Text';
+
+export interface Placed {
+  index: number;
+  count: number;
+  onMove?: (to: number) => void;
+  onRemove?: () => void;
+}
+
+/** The top of one card in a list that the user can reorder and shorten. */
+export function ItemHeader({ name, index, count, onMove, onRemove }: Placed & { name: string }): ReactNode {
+  const { t } = useText();
+  return (
+    <Row gap="none">
+      <Text role="heading" bold grow tone="primary">
+        {name}
+      </Text>
+      {onMove && (
+        <>
+          <IconButton
+            kind="plain"
+            icon="arrow-up"
+            label={t('common.moveUp', { name })}
+            disabled={index === 0}
+            onPress={() => onMove(index - 1)}
+          />
+          <IconButton
+            kind="plain"
+            icon="arrow-down"
+            label={t('common.moveDown', { name })}
+            disabled={index === count - 1}
+            onPress={() => onMove(index + 1)}
+          />
+        </>
+      )}
+      {onRemove && (
+        <ConfirmButton
+          iconOnly
+          kind="plain"
+          tone="danger"
+          icon="trash-outline"
+          label={t('common.removeNamed', { name })}
+          question={t('common.removeQuestion', { name })}
+          consequence={t('common.discardHint')}
+          onPress={onRemove}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { kindIcons } from '@/constants/looks';
+import { space } from '@/constants/theme';
+import { useText } from '@/hooks/useText';
+import { Card } from '../common/Card';
+import { IconTile } from '../common/Icon';
+import { Tap } from '../common/Tap';
+import { Text } from '../common/Text';
+
+export const sections = ['update', 'stage', 'photo', 'document', 'appointment', 'issue'] as const;
+export type ProjectSection = (typeof sections)[number];
+
+export function SectionTiles({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useText();
+  return (
+    <Card style={styles.grid}>
+      {sections.map((section) => (
+        <Tap
+          key={section}
+          style={styles.tile}
+          onPress={() => router.push(`/projects/${projectId}/sections?tab=${section}`)}
+        >
+          <IconTile icon={kindIcons[section]} size={44} />
+          <Text size="small" center>
+            {t(`projects.section.${section}`)}
+          </Text>
+        </Tap>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.s },
+  tile: { flexGrow: 1, minWidth: '33%', alignItems: 'center', gap: space.xs, paddingVertical: space.s },
+});

@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { Toaster } from 'sonner-native';
+import { paperTheme } from '@/constants/paperTheme';
+import { themedStyles, useTheme } from '@/constants/styles';
+import { fonts, fontSizes, lineHeightOf } from '@/constants/theme';
+
+/** Gives the theme to the libraries that draw parts of the app. */
+export function Themed({ children }: { children: ReactNode }): ReactNode {
+  const theme = useTheme();
+  const styles = useStyles();
+  const navigation = theme.dark ? DarkTheme : DefaultTheme;
+  return (
+    <GestureHandlerRootView>
+      <PaperProvider theme={paperTheme(theme)}>
+        <ThemeProvider value={{ ...navigation, colors: { ...navigation.colors, background: theme.colors.page } }}>
+          <StatusBar style="auto" />
+          {children}
+          <Toaster
+            position="top-center"
+            toastOptions={{
+              style: styles.toast,
+              titleStyle: styles.title,
+              descriptionStyle: styles.text,
+              actionButtonTextStyle: styles.title,
+            }}
+          />
+        </ThemeProvider>
+      </PaperProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const small = { fontSize: fontSizes.small, lineHeight: lineHeightOf(fontSizes.small), fontWeight: 'normal' } as const;
+
+const useStyles = themedStyles(({ colors }) => ({
+  toast: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  title: { ...small, fontFamily: fonts.bold, color: colors.heading },
+  text: { ...small, fontFamily: fonts.regular, color: colors.body },
+}));

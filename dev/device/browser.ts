@@ -1,0 +1,32 @@
+import type { Ports } from '@/contexts/PortsContext';
+import { commonPorts } from '@/services/device/expoCommon';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
+import { browserNotifier } from './browserNotifier';
+
+/** A download stands in for both the system's viewer and its share sheet. */
+async function save(path: string): Promise<void> {
+  const link = Object.assign(document.createElement('a'), {
+    href: await browserFiles.uri(path),
+    download: path.split('/').at(-1),
+  });
+  link.click();
+}
+
+export function browserPorts(serverUrl: string): Ports {
+  return {
+    DatePicker: BrowserDatePicker,
+    device: {
+      ...commonPorts(serverUrl),
+      secrets: {
+        get: async (key) => localStorage.getItem(key),
+        set: async (key, value) => localStorage.setItem(key, value),
+        remove: async (key) => localStorage.removeItem(key),
+      },
+      files: browserFiles,
+      viewer: { open: save, share: save },
+      notifier: browserNotifier(),
+      onCrash: (handler) => addEventListener('error', ({ error }) => void handler(error)),
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { money, percent } from '@/domain/fields';
+import { amountsFromWeights, subtractMoney, sumMoney, type Money } from '@/domain/money';
+import type { Stage } from '@/domain/stages';
+import type { StageTemplate } from '@/domain/stageTemplates';
+import { groupDigits } from '@/utils/amounts';
+
+/** A stage as the admin types it. */
+export interface StageValues extends Pick<Stage, 'title' | 'status' | 'plannedStartDate' | 'plannedEndDate'> {
+  stageId?: string;
+  amount: string;
+  weightPercent: string;
+  checklist: string[];
+}
+
+export interface ScheduleValues {
+  contractTotal: string;
+  stages: StageValues[];
+}
+
+export const blankStage: StageValues = {
+  title: '',
+  status: 'pending',
+  amount: '',
+  weightPercent: '',
+  plannedStartDate: null,
+  plannedEndDate: null,
+  checklist: [],
+};
+
+export const fromTemplate = ({ stages }: StageTemplate): StageValues[] =>
+  stages.map((stage) => ({ ...blankStage, ...stage, weightPercent: String(stage.weightPercent) }));
+
+export const fromStage = ({ id, title, status, plannedStartDate, plannedEndDate, ...stage }: Stage): StageValues => ({
+  stageId: id,
+  title,
+  status,
+  plannedStartDate,
+  plannedEndDate,
+  amount: groupDigits(stage.amount),
+  weightPercent: String(stage.weightPercent),
+  checklist: stage.checklist.map(({ text }) => text),
+});
+
+export const withPlans = (values: ScheduleValues): object => ({
+  ...values,
+  stages: values.stages.map((stage) => ({
+    ...stage,
+    id: stage.stageId,
+    checklist: stage.checklist.map((text) => ({ text })),
+  })),
+});
+
+const weightOf = (stage: StageValues): number => percent.safeParse(stage.weightPercent).data ?? 0;
+export const amountOf = (typed: string): Money => money.safeParse(typed).data ?? '0.00';
+
+/** Gives each stage its weight's share of the contract. An accepted stage is frozen, and keeps its amount. */
+export function withAmountsFromWeights({ contractTotal, stages }: ScheduleValues): StageValues[] {
+  const amounts = amountsFromWeights(amountOf(contractTotal), stages.map(weightOf));
+  return stages.map((stage, index) =>
+    stage.status === 'accepted' ? stage : { ...stage, amount: groupDigits(amounts[index]) },
+  );
+}
+
+/** The running totals. What cannot be read yet counts as nothing. */
+export function scheduleTotals({ contractTotal, stages }: ScheduleValues): {
+  weight: number;
+  amount: Money;
+  excess: Money;
+} {
+  const amount = sumMoney(stages.map((stage) => amountOf(stage.amount)));
+  const weight = stages.reduce((sum, stage) => sum + weightOf(stage), 0);
+  return { weight, amount, excess: subtractMoney(amount, amountOf(contractTotal)) };
+}

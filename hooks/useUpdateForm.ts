@@ -1,0 +1,39 @@
+import type { PhotoCategory } from '@/domain/photos';
+import type { Project } from '@/domain/projects';
+import { newUpdate, type NewUpdate } from '@/domain/updates';
+import type { DraftForm } from './forms/useDraftForm';
+import type { QueuedPhoto } from './forms/usePhotoPicker';
+import { useQueuedForm, withPhotoIds } from './forms/useQueuedForm';
+import { useRecords } from './useRecords';
+
+const RECENT_PHOTOS = 30;
+
+export interface Filing {
+  stageId: string | null;
+  category: PhotoCategory;
+}
+
+type UpdateValues = Filing & { text: string; photos: QueuedPhoto[] };
+
+/** Where a new update most likely belongs: the stage being built, and the category of the last update's photos. */
+export function useLikelyFiling({ id: projectId, currentStage }: Project): Filing | undefined {
+  const running = useRecords('stage', { projectId, category: 'in_progress' });
+  const photos = useRecords('photo', { projectId, limit: RECENT_PHOTOS });
+  if (!running || !photos) return undefined;
+  return {
+    stageId: (running.at(0) ?? currentStage)?.id ?? null,
+    category: photos.find((photo) => photo.sourceType === 'update')?.category ?? 'other',
+  };
+}
+
+export function useUpdateForm(projectId: string, filing: Filing): DraftForm<UpdateValues> {
+  return useQueuedForm<UpdateValues, NewUpdate>({
+    draftKey: `update:${projectId}`,
+    schema: newUpdate,
+    initial: { ...filing, text: '', photos: [] },
+    toInput: withPhotoIds,
+    commands: (body, { photos, category }, newId) => [
+      { type: 'postUpdate', projectId, targetId: newId(), body, photos, photoCategory: category },
+    ],
+  });
+}

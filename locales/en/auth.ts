@@ -1,0 +1,28 @@
+export const auth = {
+  tagline: 'Follow your house from first pillar to handover',
+  accountId: 'E-mail or phone',
+  password: 'Password',
+  currentPassword: 'Current password',
+  newPassword: 'New password',
+  temporaryPassword: 'Temporary password',
+  show: 'Show what is typed',
+  hide: 'Hide what is typed',
+  signIn: 'Sign in',
+  offline: 'Connect to sign in.',
+  ended: {
+    disabled: 'Account disabled.',
+    expired: 'Please sign in again. Anything unsent is still here.',
+  },
+  forgot: 'Forgot password',
+  forgotHint: 'We will send you a code to set a new password.',
+  sendCode: 'Send code',
+  codeSent: 'If %{accountId} has an account, a code is on its way.',
+  noSms:
+    'Codes go by e-mail only. If your account has no e-mail address, ask the company for a new temporary password.',
+  code: '6-digit code',
+  askAgain: 'Ask for a new code',
+  backToSignIn: 'Back to sign in',
+  setPassword: 'Set new password',
+  setPasswordHint: "Replace the company's temporary password with one of your own.",
+  savePassword: 'Save password',
+};

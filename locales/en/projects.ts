@@ -1,0 +1,43 @@
+export const projects = {
+  heading: 'Projects',
+  empty: 'No project linked to your account yet.',
+  emptyHint: 'It will appear here as soon as the company adds you.',
+  status: {
+    active: 'Building',
+    on_hold: 'On hold',
+    handed_over: 'Handed over',
+  },
+  progress: 'Progress',
+  awaitingYou: '%{percent}% awaiting your inspection',
+  awaiting: '%{percent}% awaiting inspection',
+  inRework: '%{percent}% in rework',
+  currentStage: 'Current stage',
+  allAccepted: 'Every stage is accepted',
+  plannedEnd: 'Planned completion',
+  lead: {
+    ready_for_inspection: 'Ready for your inspection',
+    rework: 'Defects to put right',
+  },
+  nextAppointment: 'Next appointment',
+  latestUpdates: 'Latest updates',
+  openIssues: {
+    one: '1 open issue',
+    other: '%{count} open issues',
+  },
+  noOpenIssues: 'No open issues',
+  resolvedIssues: '%{count} resolved, not yet closed',
+  section: {
+    update: 'Updates',
+    stage: 'Stages',
+    photo: 'Photos',
+    document: 'Documents',
+    appointment: 'Appointments',
+    issue: 'Issues',
+  },
+  add: {
+    update: '+ Update',
+    document: '+ Upload',
+    appointment: '+ Appointment',
+    issue: '+ New issue',
+  },
+};

@@ -1,0 +1,32 @@
+export const surveys = {
+  heading: 'Satisfaction survey',
+  bannerAnswered: 'Thank you for answering',
+  length: {
+    one: '1 question',
+    other: '%{count} questions',
+  },
+  whoSees: "Only the company's admins see your answers, with your name. Site staff and other homeowners do not.",
+  begin: 'Start',
+  step: 'Question %{step} of %{total}',
+  optional: 'Optional',
+  review: 'Review your answers',
+  change: 'Change answer %{number}',
+  noAnswer: 'No answer',
+  submit: 'Submit',
+  thanks: 'Thank you!',
+  thanksHint: 'Your answers help us build your house better.',
+  yourAnswers: 'Your answers',
+  rating: {
+    '1': 'Very dissatisfied',
+    '2': 'Dissatisfied',
+    '3': 'Neutral',
+    '4': 'Satisfied',
+    '5': 'Very satisfied',
+  },
+  phase: {
+    draft: 'Draft',
+    scheduled: 'Scheduled',
+    open: 'Open',
+    closed: 'Closed',
+  },
+};

@@ -1,0 +1,21 @@
+export const waiting = {
+  hint: 'Across your projects, longest first',
+  empty: 'Nothing is waiting',
+  emptyHint: 'Inspections, rework and issues show here until they are dealt with.',
+  on: {
+    team: 'Waiting on the team',
+    customer: 'Waiting on the homeowner',
+  },
+  for: {
+    inspection: 'To inspect',
+    rework: 'To rework',
+    answer: 'To answer',
+    fix: 'To resolve',
+    closing: 'To close',
+  },
+  days: {
+    one: '1 day',
+    other: '%{count} days',
+  },
+  today: 'Today',
+};

@@ -1,0 +1,43 @@
+import type { builder as english } from '../en/builder';
+import type { Thai } from '../types';
+
+export const builder: Thai<typeof english> = {
+  heading: 'สร้างแบบประเมิน',
+  new: 'แบบประเมินใหม่',
+  view: {
+    edit: 'คำถาม',
+    preview: 'ตัวอย่าง',
+  },
+  previewHint: 'หน้าจอที่เจ้าของบ้านจะเห็น',
+  title: 'ชื่อแบบประเมิน',
+  audience: 'ส่งถึง',
+  everyCustomer: 'เจ้าของบ้านทุกคน',
+  opensAt: 'เวลาเปิด',
+  opensAtHint: 'หากไม่ระบุ จะเปิดทันทีที่เผยแพร่',
+  closesAt: 'เวลาปิด',
+  closesAtHint: 'หากไม่ระบุ จะเปิดไว้จนกว่าคุณจะปิด',
+  remindedAt: 'ส่งเตือนแล้ว',
+  bilingual: 'เพิ่มภาษาที่สอง',
+  bilingualHint: 'ผู้ที่ใช้แอปในภาษานั้นจะเห็นคำแปล',
+  secondLanguage: 'ภาษาที่สอง',
+  numbered: 'คำถามที่ %{number}',
+  kindField: 'รูปแบบคำตอบ',
+  kind: {
+    rating: 'คะแนน 1–5',
+    choice: 'เลือกหนึ่งข้อ',
+    text: 'เขียนตอบ',
+  },
+  prompt: 'คำถาม',
+  options: 'ตัวเลือก',
+  addOption: 'เพิ่มตัวเลือก',
+  addQuestion: 'เพิ่มคำถาม',
+  save: 'บันทึกฉบับร่าง',
+  duplicate: 'ทำสำเนา',
+  delete: 'ลบ',
+  publish: 'เผยแพร่',
+  publishConsequence: 'เจ้าของบ้านจะได้รับคำเชิญเมื่อแบบประเมินเปิด หลังจากนั้นจะแก้คำถามไม่ได้',
+  remind: 'ส่งเตือน',
+  remindConsequence: 'ส่งถึงผู้ที่ยังไม่ได้ตอบ และส่งได้เพียงครั้งเดียว',
+  close: 'ปิดแบบประเมิน',
+  closeConsequence: 'จะไม่รับคำตอบเพิ่ม และเปิดใหม่ไม่ได้',
+};

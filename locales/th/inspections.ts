@@ -1,0 +1,47 @@
+import type { inspections as english } from '../en/inspections';
+import type { Thai } from '../types';
+
+export const inspections: Thai<typeof english> = {
+  guide: 'ตรวจดูงานและรูปทีละรายการ แล้วเลือกตรวจรับงานหรือแจ้งข้อบกพร่อง',
+  looksRight: 'เรียบร้อย',
+  noteDefect: 'พบข้อบกพร่อง',
+  defectNoted: 'จดข้อบกพร่องไว้แล้ว',
+  unsent: 'คุณจดข้อบกพร่องไว้ %{count} รายการ ยังไม่ได้ส่ง',
+  accept: 'ตรวจรับงาน',
+  acceptHeading: 'ตรวจรับงาน',
+  youAccept: 'คุณกำลังตรวจรับ',
+  acceptConsequence: 'เมื่อยืนยันแล้วจะยกเลิกไม่ได้ และใบตรวจรับงานจะเก็บไว้ในเอกสารของคุณ',
+  confirmAccept: 'ยืนยันการตรวจรับงาน',
+  signatureNote: 'ข้อความลงนาม (ไม่บังคับ)',
+  stillOpen: 'งวดนี้ยังมีข้อบกพร่องที่ไม่ได้แก้ไข %{count} รายการ',
+  reservations: 'งานเก็บเล็กน้อย',
+  reservationsHint: 'งานเล็กน้อยที่ขอให้ทีมงานเก็บภายหลัง โดยไม่กระทบการตรวจรับ',
+  asReservations: 'ย้ายไปเป็นงานเก็บ',
+  report: 'แจ้งข้อบกพร่อง',
+  reportConsequence: 'ทีมงานจะแก้ไขงานงวดนี้ และแจ้งให้คุณตรวจอีกครั้งเมื่อแก้ครบทุกรายการ',
+  sendReport: 'ส่งรายการข้อบกพร่อง',
+  keepInspecting: 'เก็บไว้ก่อน แล้วตรวจต่อ',
+  sendAsIssues: 'ส่งเป็นเรื่องที่แจ้งแทน',
+  queued: {
+    accepted: 'การตรวจรับของคุณกำลังรอส่ง และจะมีผลเมื่อส่งสำเร็จ',
+    rejected: 'รายการข้อบกพร่องของคุณกำลังรอส่ง',
+  },
+  finding: {
+    defects: {
+      numbered: 'ข้อบกพร่องที่ %{number}',
+      text: 'พบปัญหาอะไร',
+      add: 'เพิ่มข้อบกพร่อง',
+    },
+    reservations: {
+      numbered: 'งานเก็บที่ %{number}',
+      text: 'ต้องเก็บงานอะไร',
+      add: 'เพิ่มงานเก็บ',
+    },
+  },
+  place: 'ตำแหน่ง (ไม่บังคับ)',
+  placeExample: 'เช่น ห้องน้ำชั้นบน',
+  defects: 'ข้อบกพร่อง',
+  before: 'ก่อนแก้ไข',
+  after: 'หลังแก้ไข',
+  noPhoto: 'ไม่มีรูป',
+};
