@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import type { IconName } from '@/constants/looks';
+import { useTheme } from '@/constants/styles';
 import { fontSizes, lineHeightOf, size, space } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
 import { IconButton } from '../common/Button';
@@ -18,7 +19,8 @@ export interface InputProps extends Omit<TextInputProps, 'label' | 'ref' | 'them
 
 const LINE = lineHeightOf(fontSizes.body);
 
-export function Input({ label, icon, lines, secureTextEntry, ...props }: InputProps): ReactNode {
+export function Input({ label, icon, lines, secureTextEntry, disabled, ...props }: InputProps): ReactNode {
+  const { tones } = useTheme();
   const { t } = useText();
   const [revealed, setRevealed] = useState(false);
   return (
@@ -27,6 +29,9 @@ export function Input({ label, icon, lines, secureTextEntry, ...props }: InputPr
         {...props}
         dense
         mode="outlined"
+        // Paper's own disabled text is too faint to read.
+        readOnly={disabled}
+        style={disabled && { backgroundColor: tones.neutral.tint }}
         aria-label={label}
         multiline={lines !== undefined}
         secureTextEntry={secureTextEntry && !revealed}
@@ -88,8 +93,8 @@ const styles = StyleSheet.create({
     paddingBottom: space.m,
     textAlignVertical: 'top',
   },
-  afterIcon: { paddingLeft: size.touch },
-  beforeButton: { paddingRight: size.button },
+  afterIcon: { marginLeft: space.xl + space.xs },
+  beforeButton: { marginRight: size.button - space.l },
   over: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
   icon: { left: space.m, pointerEvents: 'none' },
   button: { right: 2 },

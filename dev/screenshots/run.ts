@@ -31,7 +31,10 @@ function enlargeText(scale) {
 
 function scrollDown() {
   const scrolls = [...document.querySelectorAll('div')].filter(
-    (each) => each.checkVisibility() && each.scrollHeight > each.clientHeight + each.scrollTop + 80 && getComputedStyle(each).overflowY === 'auto',
+    (each) =>
+      each.checkVisibility() &&
+      each.scrollHeight > each.clientHeight + each.scrollTop + 80 &&
+      getComputedStyle(each).overflowY === 'auto',
   );
   const [widest] = scrolls.sort((a, b) => b.clientWidth - a.clientWidth);
   if (!widest || document.querySelector('[role="dialog"]')) return false;
@@ -40,15 +43,25 @@ function scrollDown() {
 }
 
 async function contactSheets(shots, { width, height }, prefix) {
-  const [columns, rows] = [Math.floor(SHEET.width / (width + SHEET.gap)), Math.round(SHEET.height / (height + SHEET.gap))];
+  const [columns, rows] = [
+    Math.floor(SHEET.width / (width + SHEET.gap)),
+    Math.round(SHEET.height / (height + SHEET.gap)),
+  ];
   for (let first = 0; first < shots.length; first += columns * rows) {
     const placed = shots.slice(first, first + columns * rows).map((input, index) => ({
       input,
       left: (index % columns) * (width + SHEET.gap),
       top: Math.floor(index / columns) * (height + SHEET.gap),
     }));
-    const create = { width: columns * (width + SHEET.gap), height: placed.at(-1).top + height, channels: 3, background: 'gray' };
-    await sharp({ create }).composite(placed).toFile(`${prefix}-${first / (columns * rows) + 1}.png`);
+    const create = {
+      width: columns * (width + SHEET.gap),
+      height: placed.at(-1).top + height,
+      channels: 3,
+      background: 'gray',
+    };
+    await sharp({ create })
+      .composite(placed)
+      .toFile(`${prefix}-${first / (columns * rows) + 1}.png`);
   }
 }
 

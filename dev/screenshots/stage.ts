@@ -30,7 +30,8 @@ export async function setStage(browser, { long, ...device }) {
   const { admin, owner, foreman } = people;
   const { locale } = device;
   for (const person of Object.values(people)) await person.ok('PATCH', '/me', { locale });
-  const houseOf = async (customer) => new House({ project: (await customer.list('/projects'))[0], admin, customer, staff: foreman });
+  const houseOf = async (customer) =>
+    new House({ project: (await customer.list('/projects'))[0], admin, customer, staff: foreman });
   const house = await houseOf(owner);
   if (long) await lengthen(people, house);
 

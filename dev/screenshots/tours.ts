@@ -24,7 +24,12 @@ async function signingIn({ open, admin }, see) {
   await tap(t('auth.sendCode'));
   await here('reset-code');
   await tap(t('auth.backToSignIn'));
-  const details = { role: 'customer', displayName: 'กมล', email: 'first@example.com', locale: (await admin.get('/me')).locale };
+  const details = {
+    role: 'customer',
+    displayName: 'กมล',
+    email: 'first@example.com',
+    locale: (await admin.get('/me')).locale,
+  };
   await submitSignIn(details.email, (await admin.post('/users', details)).temporaryPassword);
   await field(t('auth.newPassword')).fill('short');
   await tap(t('auth.savePassword'));
@@ -53,7 +58,10 @@ async function homeowner({ open, owner, house }, see) {
   await tap(t('common.open'));
   await here('document-replaced');
   await visit('album', `${house.path}/album?category=structure`);
-  await page.getByRole('button', { name: t('photos.takenAt', { at: '' }).trim() }).first().click();
+  await page
+    .getByRole('button', { name: t('photos.takenAt', { at: '' }).trim() })
+    .first()
+    .click();
   await here('viewer');
   await visit('update', `/updates/${(await house.list('updates')).find((update) => update.photoIds.length).id}`);
   await visit('issue', `/issues/${(await house.list('issues')).find((issue) => issue.category === 'question').id}`);
@@ -95,12 +103,16 @@ async function survey({ open, owner, house, admin }, see) {
   await tap(t('surveys.submit'));
   await here('survey-thanks');
   await visit('survey-submitted', `/surveys/${id}`);
-  const other = await house.survey({ title: 'สีหลังคา', questions: [{ kind: 'choice', prompt: 'ชอบสีหลังคาแบบใด', options: ['แดงอิฐ', 'เทา', 'น้ำตาล'] }] });
+  const other = await house.survey({
+    title: 'สีหลังคา',
+    questions: [{ kind: 'choice', prompt: 'ชอบสีหลังคาแบบใด', options: ['แดงอิฐ', 'เทา', 'น้ำตาล'] }],
+  });
   await page.goto(`/surveys/${other.id}`);
   await tap(t('surveys.begin'));
   await page.getByRole('radio').first().click();
   await here('survey-choice');
   await admin.post(`/surveys/${other.id}/close`);
+  await page.getByText(t('problems.survey_closed')).waitFor();
   await here('survey-closed');
 }
 
@@ -125,9 +137,15 @@ async function foreman({ open, house, houseOf, starting, reworking, ...people },
   await here('evidence');
   await visit('stage-pending', `/stages/${(await begun.stage(3)).id}`);
   await page.goto(`${house.path}/new-document`);
-  await attach(t('documents.chooseFiles'), [asFile('ใบเสร็จ งวด 5.pdf', pdf(300_000)), asFile('ราคา.pdf', Buffer.from('PK\x03\x04'))]);
+  await attach(t('documents.chooseFiles'), [
+    asFile('ใบเสร็จ งวด 5.pdf', pdf(300_000)),
+    asFile('ราคา.pdf', Buffer.from('PK\x03\x04')),
+  ]);
   await here('upload');
-  await visit('staff-document', `/documents/${(await house.list('documents')).find(({ type }) => type === 'receipt').id}`);
+  await visit(
+    'staff-document',
+    `/documents/${(await house.list('documents')).find(({ type }) => type === 'receipt').id}`,
+  );
   await tap(t('documents.edit'));
   await here('edit-document');
   await visit('new-appointment', `${house.path}/new-appointment`);

@@ -23,7 +23,13 @@ export const sizes = {
 /** The web build on a device of its own: its own storage, origin and link to the server. */
 export async function openApp(browser, serverUrl, { locale = 'en', ...options } = {}) {
   const link = await openLink(serverUrl);
-  const context = await browser.newContext({ baseURL: link.url, locale, timezoneId: 'Asia/Bangkok', viewport: sizes.phone, ...options });
+  const context = await browser.newContext({
+    baseURL: link.url,
+    locale,
+    timezoneId: 'Asia/Bangkok',
+    viewport: sizes.phone,
+    ...options,
+  });
   const page = await context.newPage();
   const t = translators[locale];
 

@@ -17,7 +17,11 @@ export async function filesIn(folder) {
 /** An empty database and media folder. */
 export async function newStorage() {
   const name = `saoek_test_${randomUUID().slice(0, 8)}`;
-  const settings = { DATABASE_URL: await freshDatabase(name), MEDIA_DIR: await temporaryFolder(), TOKEN_SECRET: randomUUID() };
+  const settings = {
+    DATABASE_URL: await freshDatabase(name),
+    MEDIA_DIR: await temporaryFolder(),
+    TOKEN_SECRET: randomUUID(),
+  };
   const remove = () => Promise.all([dropDatabase(name), rm(settings.MEDIA_DIR, { recursive: true, force: true })]);
   return { settings, remove };
 }

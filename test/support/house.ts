@@ -82,4 +82,6 @@ export const surveyInput = {
   ],
 };
 
-export const answersOf = (...values) => ({ answers: values.map((value, index) => ({ questionId: `q${index + 1}`, value })) });
+export const answersOf = (...values) => ({
+  answers: values.map((value, index) => ({ questionId: `q${index + 1}`, value })),
+});

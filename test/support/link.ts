@@ -71,7 +71,10 @@ export async function loseReply(res, forward) {
   res.writeHead(200, { 'Content-Length': 100 }).write('{', () => res.destroy());
 }
 
-export const answerWith = (status, body, headers = {}) => (res) => res.status(status).set(headers).send(body);
+export const answerWith =
+  (status, body, headers = {}) =>
+  (res) =>
+    res.status(status).set(headers).send(body);
 
 /** A fault for the first `times` requests whose method and path match. */
 export function onRequests(pattern, fault, times = 1) {

@@ -14,7 +14,7 @@ import { useUnsent } from '@/hooks/useOutbox';
 import { useSetPreferences, useSignOut } from '@/hooks/useProfile';
 import { useText } from '@/hooks/useText';
 import { useUser } from '@/hooks/useUser';
-import { dotted, toggled } from '@/utils/lists';
+import { toggled } from '@/utils/lists';
 import { formatPhone } from '@/utils/phone';
 
 export default function Profile(): ReactNode {
@@ -30,7 +30,7 @@ export default function Profile(): ReactNode {
             leading={<Avatar name={displayName} role={role} size={56} />}
             label={t(`common.role.${role}`)}
             title={displayName}
-            detail={dotted(email, phone && formatPhone(phone))}
+            detail={[email, phone && formatPhone(phone)].filter(Boolean).join('\n')}
             onPress={() => router.push('/account')}
           />
         </Card>
