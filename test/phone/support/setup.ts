@@ -1,0 +1,3 @@
+import { jest } from '@jest/globals';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
