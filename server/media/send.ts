@@ -2,7 +2,8 @@ import { Refusal } from '../http/refusal';
 import type { OpenCall } from '../http/route';
 import type { Variant } from './store';
 
-const READ_BYTES = 1024 * 1024;
+/** Larger reads are faster, but every download under way holds a few of them in memory. */
+const READ_BYTES = 256 * 1024;
 
 /** Sends a stored file, with Range support. It never changes, so a device may keep it, but no shared cache may. */
 export function sendMedia(
