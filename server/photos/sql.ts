@@ -45,7 +45,8 @@ export async function attachPhotos(
   if (!ids.length) return;
   const attached = await db.run(
     `update photos set revision = $3, source_type = $5, source_id = $6, stage_id = $7
-     where id = any ($1) and project_id = $2 and (source_id = $6 or (source_id is null and uploaded_by = $4))`,
+     where id = any ($1) and project_id = $2
+       and ((source_type = $5 and source_id = $6) or (source_id is null and uploaded_by = $4))`,
     ...[ids, project.id, project.revision, by.id, sourceType, source.id, source.stageId],
   );
   if (attached < ids.length) throw new Refusal('unknown_photo', { field: 'photoIds' });
