@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { projectLooks, surveyLooks } from '@/constants/looks';
-import { surveyPhase, wordingIn } from '@/domain/surveyRules';
+import { wordingIn } from '@/domain/surveyRules';
 import { surveyTemplate } from '@/domain/surveys';
 import { usePeople } from '@/hooks/admin/usePeople';
 import { useAllProjects } from '@/hooks/admin/useProjectAdmin';
 import { useFollowUps } from '@/hooks/admin/useResults';
-import { useAllSurveys } from '@/hooks/admin/useSurveyAdmin';
-import { useNow } from '@/hooks/useNow';
+import { useAllSurveys, usePhaseOf } from '@/hooks/admin/useSurveyAdmin';
 import { useText } from '@/hooks/useText';
 import { dotted } from '@/utils/lists';
 import { formatPhone } from '@/utils/phone';
@@ -83,7 +82,7 @@ export function PeopleDirectory(props: DirectoryProps): ReactNode {
 
 export function SurveyDirectory(props: DirectoryProps): ReactNode {
   const { t, locale } = useText();
-  const now = useNow();
+  const phaseOf = usePhaseOf();
   const waiting = useFollowUps(false).items?.length;
   const header = (
     <>
@@ -113,7 +112,7 @@ export function SurveyDirectory(props: DirectoryProps): ReactNode {
       header={header}
       headingOf={() => t('admin.allSurveys')}
       row={(survey) => {
-        const phase = surveyPhase(survey, now);
+        const phase = phaseOf(survey);
         return (
           <DirectoryRow
             {...props}

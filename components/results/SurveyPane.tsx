@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { surveyLooks } from '@/constants/looks';
-import { surveyPhase, wordingIn } from '@/domain/surveyRules';
+import { wordingIn } from '@/domain/surveyRules';
 import type { Survey } from '@/domain/surveys';
 import { useFollowUps } from '@/hooks/admin/useResults';
-import { useServerSurvey, useSurveyActions } from '@/hooks/admin/useSurveyAdmin';
+import { usePhaseOf, useServerSurvey, useSurveyActions } from '@/hooks/admin/useSurveyAdmin';
 import { useSeen } from '@/hooks/useNotices';
-import { useNow } from '@/hooks/useNow';
 import { useText } from '@/hooks/useText';
 import type { PaneProps } from '../admin/panes';
 import { Button } from '../common/Button';
@@ -29,7 +28,7 @@ function Overview({ survey, show }: Props): ReactNode {
   const { t, locale, instant } = useText();
   const { id, remindedAt } = survey;
   const { title, questions } = wordingIn(survey, locale);
-  const phase = surveyPhase(survey, useNow());
+  const phase = usePhaseOf()(survey);
   const unopened = phase === 'draft' || phase === 'scheduled';
   const { open, close, remind, remove } = useSurveyActions(id, () => show());
   const unhappy = useFollowUps(false).items?.some(({ surveyId }) => surveyId === id);

@@ -1,12 +1,22 @@
-import { toast } from 'sonner-native';
 import { z } from 'zod';
 import type { Locale } from '@/domain/accounts';
-import { numberedQuestions, type SurveyContent } from '@/domain/surveyRules';
+import { numberedQuestions, surveyPhase, type SurveyContent } from '@/domain/surveyRules';
 import { newSurvey, survey as surveySchema, type NewSurvey, type QuestionKind, type Survey } from '@/domain/surveys';
 import { useDraftForm, type DraftForm } from '../forms/useDraftForm';
 import { useAttempt } from '../useFailure';
+import { useNow } from '../useNow';
 import { useServerList, useServerRecord, useServerWrite, type ListReading, type Reading } from '../useServer';
-import { useText } from '../useText';
+
+const CLOCK_SLACK_MS = 180_000;
+
+/** The device's time can trail the server's, and a survey that has just been published must not read as scheduled. */
+export function usePhaseOf(): (survey: Survey) => ReturnType<typeof surveyPhase> {
+  const now = useNow();
+  return (survey) => {
+    const phase = surveyPhase(survey, now);
+    return phase === 'scheduled' ? surveyPhase(survey, new Date(now.getTime() + CLOCK_SLACK_MS)) : phase;
+  };
+}
 
 export const useAllSurveys = (): ListReading<Survey> => useServerList('/surveys', surveySchema);
 
