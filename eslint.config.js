@@ -52,5 +52,7 @@ module.exports = defineConfig([
   },
   { files: ['services/api/client.ts'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['dev/index.ts', 'test/phone/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright reads a fixture's needs from its first parameter's pattern, even an empty one.
+  { files: ['test/browser/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
