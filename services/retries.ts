@@ -12,16 +12,12 @@ export class Retries {
     this.onDue = onDue;
   }
 
-  failuresOf(id: string): number {
-    return this.failures.get(id) ?? 0;
-  }
-
   isWaiting(id: string): boolean {
     return this.waits.has(id);
   }
 
   later(id: string, retryAfterMs = 0): void {
-    const failures = this.failuresOf(id) + 1;
+    const failures = (this.failures.get(id) ?? 0) + 1;
     this.failures.set(id, failures);
     const due = (): void => {
       this.waits.delete(id);

@@ -34,6 +34,7 @@ export class Downloads {
   private readonly parts: Parts;
   private readonly running = new Map<string, { controller: AbortController; done: Promise<void> }>();
   private readonly retries = new Retries(() => this.pump());
+  private readonly timesDamaged = new Map<string, number>();
   private documents: Document[] = [];
   private stopped = false;
 
@@ -45,7 +46,8 @@ export class Downloads {
   /** Follows the cache: drops the files of documents that have left it, and fetches what is now due. */
   async reconcile({ checkFiles = false } = {}): Promise<void> {
     const { db, shelf } = this.parts;
-    const held = await shelf.ids();
+    // A download has no folder until its first bytes are written.
+    const held = [...(await shelf.ids()), ...this.running.keys()];
     // A document that is still in the outbox has no file on the server yet.
     this.documents = (await listRecords(db, 'document')).filter((document) => document.fileUrl);
     const known = new Set(this.documents.map(({ id }) => id));
@@ -59,7 +61,7 @@ export class Downloads {
 
   /** Fetches a document now, on any network. Resolves after one try; if that was cut off, more follow. */
   async request(id: string): Promise<void> {
-    this.retries.forget(id);
+    this.forgetFailures(id);
     if (!this.running.has(id)) this.report(id, undefined);
     await this.parts.shelf.mark(id, { state: 'wanted' });
     await this.reconcile();
@@ -148,7 +150,7 @@ export class Downloads {
       this.report(id, 0);
       await fetchFile(this.parts, document, part, signal, (fraction) => this.report(id, Math.floor(fraction * 100)));
       if (!signal.aborted) await this.parts.shelf.shelve(document, part);
-      this.retries.forget(id);
+      this.forgetFailures(id);
     } catch (error) {
       if (signal.aborted) return undefined;
       const failure = failureOf(error);
@@ -156,10 +158,21 @@ export class Downloads {
       if (!failure || failure === 'refused') await this.parts.files.remove(part).catch(() => undefined);
       if (failure === 'refused') return 'refused';
       if (!failure && !(error instanceof DamagedFileError)) return 'no_space';
-      if (!failure && this.retries.failuresOf(id) + 1 >= TRIES_WHEN_DAMAGED) return 'damaged';
+      if (!failure && this.countDamage(id) >= TRIES_WHEN_DAMAGED) return 'damaged';
       this.retries.later(id, answerOf(error).retryAfterMs);
     }
     return undefined;
+  }
+
+  private countDamage(id: string): number {
+    const times = (this.timesDamaged.get(id) ?? 0) + 1;
+    this.timesDamaged.set(id, times);
+    return times;
+  }
+
+  private forgetFailures(id: string): void {
+    this.retries.forget(id);
+    this.timesDamaged.delete(id);
   }
 
   private report(id: string, transfer: Transfer | undefined): void {

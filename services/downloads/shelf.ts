@@ -2,12 +2,14 @@ import type { Document } from '@/domain/documents';
 import { safeFileName } from '@/utils/fileNames';
 import type { DownloadMark, Kept } from '../cache/kept';
 import type { Files } from '../device/ports';
+import { takingTurns } from '../timing';
 
 /** The documents on the device: a folder each, and a mark that says what is in it. Nothing here touches the network. */
 export class Shelf {
   private readonly files: Files;
   private readonly kept: Kept;
   private readonly folder: string;
+  private readonly inTurn = takingTurns();
 
   constructor(files: Files, kept: Kept, folder: string) {
     this.files = files;
@@ -40,12 +42,17 @@ export class Shelf {
   }
 
   /** The stored file, under the document's present name. If it has gone, the mark says so from now on. */
-  async find(document: Document): Promise<string | null> {
+  find(document: Document): Promise<string | null> {
+    // Two at once would both try to rename the file.
+    return this.inTurn(() => this.lookFor(document));
+  }
+
+  private async lookFor(document: Document): Promise<string | null> {
     const mark = this.markOf(document.id);
     if (mark?.state !== 'stored') return null;
     const path = `${this.folder}/${document.id}/${mark.fileName}`;
     if ((await this.files.size(path)) === document.sizeBytes) return this.shelve(document, path);
-    if (this.markOf(document.id) !== mark) return this.find(document);
+    if (this.markOf(document.id) !== mark) return this.lookFor(document);
     await this.remove(document.id, { state: 'gone' });
     return null;
   }
