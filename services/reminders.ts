@@ -35,13 +35,15 @@ export interface Reminders {
   blocked: Store<boolean>;
   /** Makes the device's scheduled reminders match the cached appointments. */
   reconcile(): Promise<void>;
-  stop(): void;
+  /** Resolves when no more reminders can be added. */
+  stop(): Promise<void>;
 }
 
 export function createReminders(notifier: Notifier, db: Reader, kept: Kept, user: Store<User>): Reminders {
   const blocked = new Store(false);
   const inTurn = takingTurns();
   let stopped = false;
+  let scheduling: Promise<void> | undefined;
 
   /** Asks once, when there is first something to be reminded of. */
   async function allowed(): Promise<boolean> {
@@ -59,9 +61,16 @@ export function createReminders(notifier: Notifier, db: Reader, kept: Kept, user
     for (const id of scheduled)
       if (!stopped && !wanted.some((reminder) => reminder.id === id)) await notifier.cancel(id);
     for (const reminder of blocked.get() ? [] : wanted) {
-      if (!stopped && !scheduled.includes(reminder.id) && reminder.at > new Date()) await notifier.schedule(reminder);
+      if (stopped || scheduled.includes(reminder.id) || reminder.at <= new Date()) continue;
+      scheduling = notifier.schedule(reminder);
+      await scheduling;
     }
   }
 
-  return { blocked, reconcile: () => inTurn(reconcile), stop: () => void (stopped = true) };
+  async function stop(): Promise<void> {
+    stopped = true;
+    await Promise.allSettled([scheduling]);
+  }
+
+  return { blocked, reconcile: () => inTurn(reconcile), stop };
 }

@@ -6,11 +6,13 @@ import type { Device } from './device/ports';
 import { createDiagnostics, type Diagnostics } from './diagnostics';
 import { Store } from './store';
 import { takingTurns } from './timing';
-import { openWorkspace, type Workspace } from './workspace';
+import { openWorkspace, wipeWorkspace, type Workspace } from './workspace';
 
 const CREDENTIALS_KEY = 'credentials';
 /** The refresh token of a sign-out that the server has not heard of yet. */
 const REVOKE_KEY = 'revoke';
+/** The credentials of a user whose data is being wiped, so that the next launch can finish if the app ends first. */
+const LEAVING_KEY = 'leaving';
 const LOCKED_KEYCHAIN_RETRY_MS = 1000;
 const LOCKED_KEYCHAIN_TRIES = 5;
 
@@ -85,6 +87,7 @@ export class Session {
   private begin(answer: SignedIn): Promise<void> {
     return this.inTurn(async () => {
       const fresh = credentialsFrom(answer);
+      await this.device.secrets.remove(LEAVING_KEY);
       await this.device.secrets.set(CREDENTIALS_KEY, JSON.stringify(fresh));
       await this.state.get().workspace?.close();
       await this.open(fresh, answer.user);
@@ -96,7 +99,9 @@ export class Session {
     return this.inTurn(async () => {
       if (this.state.get().workspace) return;
       try {
-        const stored = await this.storedCredentials(LOCKED_KEYCHAIN_TRIES);
+        const leaving = await this.storedCredentials(LEAVING_KEY);
+        if (leaving) await this.wipe(leaving);
+        const stored = await this.storedCredentials(CREDENTIALS_KEY);
         if (stored) await this.open(stored);
       } catch (error) {
         await this.diagnostics.report('crash', error);
@@ -105,13 +110,13 @@ export class Session {
     });
   }
 
-  private async storedCredentials(tries: number): Promise<Credentials | undefined> {
+  private async storedCredentials(key: string, tries = LOCKED_KEYCHAIN_TRIES): Promise<Credentials | undefined> {
     try {
-      return credentials.safeParse(JSON.parse((await this.device.secrets.get(CREDENTIALS_KEY)) ?? 'null')).data;
+      return credentials.safeParse(JSON.parse((await this.device.secrets.get(key)) ?? 'null')).data;
     } catch (error) {
       if (tries <= 1) throw error;
       await new Promise((resolve) => setTimeout(resolve, LOCKED_KEYCHAIN_RETRY_MS));
-      return this.storedCredentials(tries - 1);
+      return this.storedCredentials(key, tries - 1);
     }
   }
 
@@ -142,13 +147,25 @@ export class Session {
       this.state.set({ status: 'signedOut', ending });
       this.temporaryPassword = '';
       const { secrets } = this.device;
-      await Promise.all([
-        ending === 'expired' ? workspace.close() : workspace.wipe(),
-        ending ?? secrets.set(REVOKE_KEY, api.credentials.get().refreshToken),
-        secrets.remove(CREDENTIALS_KEY),
-      ]);
-      this.revoke().catch(() => undefined);
+      if (ending === 'expired') {
+        await Promise.all([workspace.close(), secrets.remove(CREDENTIALS_KEY)]);
+      } else {
+        const leaving = api.credentials.get();
+        await Promise.allSettled([secrets.set(LEAVING_KEY, JSON.stringify(leaving)), workspace.close()]);
+        await this.wipe(leaving);
+      }
     });
+  }
+
+  private async wipe({ userId, refreshToken }: Credentials): Promise<void> {
+    const { secrets } = this.device;
+    await Promise.all([
+      wipeWorkspace(this.device, userId),
+      secrets.set(REVOKE_KEY, refreshToken),
+      secrets.remove(CREDENTIALS_KEY),
+    ]);
+    await secrets.remove(LEAVING_KEY);
+    this.revoke().catch(() => undefined);
   }
 
   /** Ends the session on the server too, and its push token with it. Without a signal, this is tried again later. */

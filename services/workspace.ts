@@ -33,7 +33,6 @@ export interface Workspace {
   refresh(): Promise<void>;
   /** Stops all work and keeps everything, for this user's return. */
   close(): Promise<void>;
-  wipe(): Promise<void>;
 }
 
 interface Parts {
@@ -43,6 +42,28 @@ interface Parts {
   onEnded: (ending: Ending) => void;
 }
 
+const databaseOf = (userId: string): string => `${userId}.db`;
+
+/** A wipe that was cut short may have removed it already. Opening makes it anew, so a second failure is a real one. */
+async function removeDatabase({ databases }: Device, name: string): Promise<void> {
+  try {
+    await databases.remove(name);
+  } catch {
+    await (await databases.open(name)).closeAsync();
+    await databases.remove(name);
+  }
+}
+
+/** Removes all that a user has on this device. Their workspace must be closed. */
+export async function wipeWorkspace(device: Device, userId: string): Promise<void> {
+  await Promise.all([
+    removeDatabase(device, databaseOf(userId)),
+    device.files.remove(userId),
+    device.notifier.clear(),
+    device.clearImages(),
+  ]);
+}
+
 /** `signedIn` is the user whom the server has just named. Without one, null unless the device remembers its own. */
 export async function openWorkspace(
   { device, api, diagnostics, onEnded }: Parts,
@@ -50,8 +71,7 @@ export async function openWorkspace(
 ): Promise<Workspace | null> {
   const { files, notifier, surroundings, push } = device;
   const folder = api.credentials.get().userId;
-  const databaseName = `${folder}.db`;
-  const db = await openLocalDatabase(await device.databases.open(databaseName));
+  const db = await openLocalDatabase(await device.databases.open(databaseOf(folder)));
   const kept = await Kept.load(db);
   if (signedIn) await kept.set('user', signedIn);
   const known = kept.get('user');
@@ -125,19 +145,8 @@ export async function openWorkspace(
   async function close(): Promise<void> {
     closed = true;
     subscriptions?.forEach((unsubscribe) => unsubscribe?.());
-    [sync, sender, reminders].forEach((worker) => worker.stop());
-    await downloads.stop();
+    await Promise.all([sync, sender, reminders, downloads].map((worker) => worker.stop()));
     await db.close();
-  }
-
-  async function wipe(): Promise<void> {
-    await close();
-    await Promise.all([
-      device.databases.remove(databaseName),
-      files.remove(folder),
-      notifier.clear(),
-      device.clearImages(),
-    ]);
   }
 
   return {
@@ -155,6 +164,5 @@ export async function openWorkspace(
     reminders,
     refresh,
     close,
-    wipe,
   };
 }

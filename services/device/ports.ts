@@ -14,6 +14,7 @@ export interface Sqlite {
 
 export interface Databases {
   open(name: string): Promise<Sqlite>;
+  /** Fails if the database is open, or is not there. */
   remove(name: string): Promise<void>;
 }
 
