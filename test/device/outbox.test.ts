@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { startCompany } from '../support/company';
@@ -166,4 +167,20 @@ test('a stuck upload holds nothing else back, and can be cancelled', async () =>
   await phone.drain();
   expect(phone.outbox).toMatchObject([{ refusal: { code: 'cancelled' } }]);
   expect(await phone.records('document')).toEqual([]);
+});
+
+test('a reply to a defect report that is still pending waits for it', async () => {
+  const house = await company.house();
+  const stage = await house.makeReady(1);
+  const phone = await phoneOf(house.customer);
+  phone.link.fault = onRequests(/inspections$/, answerWith(503, ''), Infinity);
+  await phone.submit(decision(house, stage, 'rejected', 'The wall is cracked'));
+  const [{ id }] = await phone.records('issue');
+  await phone.submit(commandFor(house, 'reply', { id: randomUUID(), text: 'By the door', photoIds: [] }, id));
+  await phone.sync();
+
+  phone.link.fault = () => undefined;
+  await phone.drain();
+  expect(phone.outbox).toEqual([]);
+  expect(await house.staff.list(`/issues/${id}/messages`)).toMatchObject([{ text: 'By the door' }]);
 });

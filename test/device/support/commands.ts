@@ -25,5 +25,6 @@ export const tick = (house, stage, item) => ({
 
 export function decision(house, stage, result, comment) {
   const body = { id: randomUUID(), result, comment, stageVersion: stage.version };
-  return commandFor(house, 'inspect', { ...body, photoIds: [], defects: [], reservations: [] }, stage.id);
+  const defects = result === 'rejected' ? [{ id: randomUUID(), text: comment, photoIds: [] }] : [];
+  return commandFor(house, 'inspect', { ...body, photoIds: [], defects, reservations: [] }, stage.id);
 }
