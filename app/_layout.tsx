@@ -37,7 +37,7 @@ function Routes(): ReactNode {
 }
 
 export default function RootLayout(): ReactNode {
-  const [fontsLoaded] = useFonts(typefaces);
+  const [fontsLoaded, fontError] = useFonts(typefaces);
   const access = useAccess();
-  return <Themed>{fontsLoaded && access !== 'loading' && <Routes />}</Themed>;
+  return <Themed>{(fontsLoaded || fontError) && access !== 'loading' && <Routes />}</Themed>;
 }

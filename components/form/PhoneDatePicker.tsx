@@ -9,7 +9,13 @@ import { Sheet } from '../common/Sheet';
 const ZONE = 'Asia/Bangkok';
 
 /** The system's picker, set to Bangkok's clock wherever the phone is. */
-export function PhoneDatePicker({ title, withTime, wallClock, onPick, onClose }: DatePickerProps): ReactNode {
+export function PhoneDatePicker(props: DatePickerProps): ReactNode {
+  // Android's dialog starts again whenever its props change, so it keeps those that it opened with.
+  const [picker] = useState(<SystemPicker {...props} />);
+  return picker;
+}
+
+function SystemPicker({ title, withTime, wallClock, onPick, onClose }: DatePickerProps): ReactNode {
   const { t, locale } = useText();
   const [value, setValue] = useState(() => new Date(fromWallClock(wallClock)));
   const [step, setStep] = useState<'date' | 'time'>('date');
