@@ -11,7 +11,7 @@ import { Card, Section } from '../common/Card';
 import { Loaded } from '../common/Gates';
 import { ListRow } from '../common/ListRow';
 import { Page } from '../common/Screen';
-import { ConfirmButton } from '../common/Sheet';
+import { RemoveButton } from '../common/Sheet';
 import { PickerSheet } from './PickerSheet';
 
 interface Adding {
@@ -60,16 +60,7 @@ export function Members({ projectId }: { projectId: string }): ReactNode {
       title={name}
       detail={active ? null : t('admin.disabled')}
       trailing={
-        <ConfirmButton
-          iconOnly
-          kind="plain"
-          tone="danger"
-          icon="person-remove-outline"
-          label={t('common.removeNamed', { name })}
-          question={t('common.removeQuestion', { name })}
-          consequence={t('admin.removeMemberConsequence')}
-          onPress={() => remove(userId)}
-        />
+        <RemoveButton name={name} consequence={t('admin.removeMemberConsequence')} onPress={() => remove(userId)} />
       }
     />
   );

@@ -6,7 +6,7 @@ import { standardStages } from '@/locales/templates/stages';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Row } from '../common/Layout';
-import { ConfirmButton, Sheet } from '../common/Sheet';
+import { ConfirmButton, RemoveButton, Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { FormFailure } from '../form/FormPage';
 import { TextField } from '../form/TextField';
@@ -27,16 +27,7 @@ export function TemplateChooser({ onChoose }: { onChoose: (template: StageTempla
           <Row key={id} role="group" aria-label={name}>
             <Text grow>{name}</Text>
             {saved.includes(template) && (
-              <ConfirmButton
-                iconOnly
-                kind="plain"
-                tone="danger"
-                icon="trash-outline"
-                label={t('common.removeNamed', { name })}
-                question={t('common.removeQuestion', { name })}
-                consequence={t('admin.removeTemplateConsequence')}
-                onPress={() => remove(id)}
-              />
+              <RemoveButton name={name} consequence={t('admin.removeTemplateConsequence')} onPress={() => remove(id)} />
             )}
             <ConfirmButton
               small

@@ -86,6 +86,15 @@ export function ConfirmButton({ question, consequence, iconOnly, ...button }: Co
   );
 }
 
+export function RemoveButton({
+  name,
+  ...props
+}: Pick<ConfirmProps, 'consequence' | 'onPress'> & { name: string }): ReactNode {
+  const { t } = useText();
+  const words = { label: t('common.removeNamed', { name }), question: t('common.removeQuestion', { name }) };
+  return <ConfirmButton iconOnly kind="plain" tone="danger" icon="trash-outline" {...words} {...props} />;
+}
+
 const useStyles = themedStyles(({ colors, tones }) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   sheet: {

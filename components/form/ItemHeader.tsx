@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useText } from '@/hooks/useText';
 import { IconButton } from '../common/Button';
 import { Row } from '../common/Layout';
-import { ConfirmButton } from '../common/Sheet';
+import { RemoveButton } from '../common/Sheet';
 import { Text } from '../common/Text';
 
 export interface Placed {
@@ -38,18 +38,7 @@ export function ItemHeader({ name, index, count, onMove, onRemove }: Placed & { 
           />
         </>
       )}
-      {onRemove && (
-        <ConfirmButton
-          iconOnly
-          kind="plain"
-          tone="danger"
-          icon="trash-outline"
-          label={t('common.removeNamed', { name })}
-          question={t('common.removeQuestion', { name })}
-          consequence={t('common.discardHint')}
-          onPress={onRemove}
-        />
-      )}
+      {onRemove && <RemoveButton name={name} consequence={t('common.discardHint')} onPress={onRemove} />}
     </Row>
   );
 }
