@@ -57,9 +57,11 @@ test('each kind of notice opens its record, and a link does after signing in', a
   await app.page.goto(`/issues/${issue.id}`);
   await app.submitSignIn(house.customer.user.email);
   await expect(app.text('A tap drips')).toBeVisible();
+  const read = async () => (await house.customer.list('/notifications')).filter((notice) => notice.read);
+  await expect.poll(read).toMatchObject([{ targetId: issue.id }]);
   await app.tap('Back');
 
-  await app.tab('Inbox · 6 unread');
+  await app.tab('Inbox · 5 unread');
   const headings = {
     'New site update': 'Site update',
     'Work has started': 'Stage 1',
