@@ -27,7 +27,7 @@ export const admin = {
     'They are signed out at once, and the app wipes their data from their devices, unsent items too.',
   reactivate: 'Reactivate account',
   shownOnce: 'This password is shown only now. They replace it when they first sign in.',
-  passwordLost: 'This was saved, but the reply with the password was lost. Issue a new temporary password.',
+  passwordLost: 'Saved, but the password did not reach this device. Issue a new temporary password.',
   copy: 'Copy sign-in details',
   copied: 'Copied',
   invitation: 'Sign in to the Saoek app as %{accountId}\nTemporary password: %{password}',
@@ -72,5 +72,5 @@ export const admin = {
     customer: 'Add a homeowner',
     staff: 'Add site staff',
   },
-  removeMemberConsequence: 'They lose access at once, and the project leaves their devices.',
+  removeMemberConsequence: 'They lose access at once, and the project is removed from their devices.',
 };

@@ -15,7 +15,7 @@ export const builder = {
   closesAtHint: 'If empty, when you close it',
   remindedAt: 'Reminder sent',
   bilingual: 'Add a second language',
-  bilingualHint: 'Those who use the app in it see that wording',
+  bilingualHint: 'Shown to homeowners who use the app in that language',
   secondLanguage: 'Second language',
   numbered: 'Question %{number}',
   kindField: 'Kind of answer',

@@ -34,7 +34,7 @@ export const common = {
   notLoaded: 'Could not load this',
   notOnDevice: 'This is not on this device yet. It will appear when you are connected.',
   gone: 'This is no longer available',
-  goneHint: 'It was removed, or is not in your projects.',
+  goneHint: 'It was removed, or is not in your projects. Ask the company if you need it.',
   noMatches: 'Nothing found',
   noMatchesHint: 'Try other words, or clear the filter.',
   crashed: 'Something went wrong',

@@ -2,5 +2,5 @@ export const inbox = {
   unread: '%{count} unread',
   readAll: 'Mark all as read',
   empty: 'No notifications',
-  emptyHint: 'You will hear here when something happens.',
+  emptyHint: 'News from the site, replies and appointments will appear here.',
 };

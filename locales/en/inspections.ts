@@ -26,7 +26,7 @@ export const inspections = {
   keepInspecting: 'Save and keep inspecting',
   sendAsIssues: 'Send as an ordinary issue',
   queued: {
-    accepted: 'Your acceptance is waiting to be sent. It counts once the server has it.',
+    accepted: 'Your acceptance is waiting to be sent. It counts once it reaches the company.',
     rejected: 'Your defect report is waiting to be sent.',
   },
   finding: {

@@ -1,7 +1,7 @@
 export const outbox = {
   heading: 'Unsent items',
   empty: 'Everything is sent',
-  emptyHint: 'What you write without a signal waits here, and goes by itself.',
+  emptyHint: 'What you write without a signal waits here, and is sent when you are back online.',
   pending: 'Pending',
   uploading: 'Uploading %{progress}',
   offline: 'Offline',

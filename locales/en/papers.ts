@@ -19,7 +19,7 @@ export const papers = {
   },
   export: {
     submittedAt: 'Submitted (Thai time)',
-    customer: 'Customer',
+    customer: 'Homeowner',
     project: 'Project',
     survey: 'Survey',
     followUp: 'Follow-up',

@@ -15,7 +15,7 @@ export const photos = {
   previous: 'Previous photo',
   next: 'Next photo',
   tooMany: 'At most %{max} photos. The rest were left out',
-  unreadable: '%{name} could not be opened as a picture',
+  unreadable: '%{name} could not be opened as a picture. Choose another',
   notAdded: 'That could not be added. Choose a picture, and check the free space on this device',
   cameraRefused: 'Allow the camera in settings to take photos',
   categoryField: 'Photo category',

@@ -10,7 +10,7 @@ export const stages = {
     accepted: 'Accepted',
   },
   toInspect: 'To inspect',
-  toCome: 'To come',
+  toCome: 'Still to do',
   share: '%{percent}% of the build',
   planned: 'Planned',
   actual: 'Actual',

@@ -9,7 +9,7 @@ export const waiting = {
   for: {
     inspection: 'To inspect',
     rework: 'To rework',
-    answer: 'To answer',
+    answer: 'To acknowledge',
     fix: 'To resolve',
     closing: 'To close',
   },

@@ -7,7 +7,7 @@ export const issues: Thai<typeof english> = {
   title: 'หัวข้อ',
   description: 'รายละเอียด',
   send: 'ส่งเรื่อง',
-  empty: 'ไม่มีเรื่องที่แจ้ง',
+  empty: 'ยังไม่มีเรื่องที่แจ้ง',
   emptyHint: 'แจ้งข้อบกพร่อง คำถาม หรือข้อเสนอแนะ แล้วติดตามได้ที่นี่',
   category: {
     defect: 'ข้อบกพร่อง',
@@ -37,7 +37,7 @@ export const issues: Thai<typeof english> = {
   closeQuestion: 'ปิดเรื่องนี้หรือไม่',
   closeConsequence: 'เรื่องที่ปิดแล้วจะเปิดอีกครั้งไม่ได้',
   reopenUntil: 'เปิดเรื่องอีกครั้งได้ถึง %{at}',
-  timeline: 'ลำดับสถานะ',
+  timeline: 'ประวัติการดำเนินการ',
   thread: 'ข้อความ',
   reply: 'ข้อความของคุณ',
   sendReply: 'ส่งข้อความ',

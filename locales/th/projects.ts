@@ -3,17 +3,17 @@ import type { Thai } from '../types';
 
 export const projects: Thai<typeof english> = {
   heading: 'โครงการ',
-  empty: 'ยังไม่มีโครงการที่เชื่อมกับบัญชีของคุณ',
+  empty: 'ยังไม่มีโครงการในบัญชีของคุณ',
   emptyHint: 'โครงการจะแสดงที่นี่เมื่อบริษัทเพิ่มชื่อคุณแล้ว',
   status: {
     active: 'กำลังก่อสร้าง',
-    on_hold: 'พักงาน',
+    on_hold: 'หยุดชั่วคราว',
     handed_over: 'ส่งมอบบ้านแล้ว',
   },
   progress: 'ความคืบหน้า',
-  awaitingYou: '%{percent}% รอคุณตรวจรับ',
-  awaiting: '%{percent}% รอตรวจรับ',
-  inRework: '%{percent}% กำลังแก้ไขงาน',
+  awaitingYou: 'รอคุณตรวจรับ %{percent}%',
+  awaiting: 'รอตรวจรับ %{percent}%',
+  inRework: 'กำลังแก้ไขงาน %{percent}%',
   currentStage: 'งวดปัจจุบัน',
   allAccepted: 'ตรวจรับครบทุกงวดแล้ว',
   plannedEnd: 'กำหนดแล้วเสร็จ',
@@ -23,7 +23,7 @@ export const projects: Thai<typeof english> = {
   },
   nextAppointment: 'นัดหมายถัดไป',
   latestUpdates: 'อัปเดตล่าสุด',
-  openIssues: 'เรื่องที่รอดำเนินการ %{count} เรื่อง',
+  openIssues: 'มีเรื่องค้าง %{count} เรื่อง',
   noOpenIssues: 'ไม่มีเรื่องค้าง',
   resolvedIssues: 'แก้ไขแล้ว รอปิด %{count} เรื่อง',
   section: {

@@ -4,7 +4,7 @@ import type { Thai } from '../types';
 export const results: Thai<typeof english> = {
   heading: 'ผลการประเมิน',
   export: 'ส่งออก CSV',
-  responded: 'ตอบแล้ว / ที่เชิญ',
+  responded: 'ตอบแล้ว / ทั้งหมด',
   rate: 'อัตราการตอบ',
   surveys: 'จำนวนที่ส่ง',
   answers: 'จาก %{count} คำตอบ',
@@ -26,7 +26,7 @@ export const results: Thai<typeof english> = {
   from: 'ส่งตั้งแต่วันที่',
   to: 'ถึงวันที่',
   automatic: 'ส่งอัตโนมัติ',
-  automaticHint: 'ส่งครั้งเดียวต่อบ้านในแต่ละเหตุการณ์ และเปิดรับคำตอบ %{days} วัน',
+  automaticHint: 'ส่งครั้งเดียวต่อการตรวจรับหรือส่งมอบ และเปิดรับคำตอบ %{days} วัน',
   afterStages: 'เมื่อตรวจรับงวดที่',
   moreStages: 'เพิ่มเติม',
   onHandover: 'เมื่อส่งมอบบ้าน',

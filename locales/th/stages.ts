@@ -24,9 +24,9 @@ export const stages: Thai<typeof english> = {
   doneOf: 'เสร็จ %{done} จาก %{total}',
   notDone: 'ยังไม่เสร็จ',
   itemDone: 'รายการนี้เสร็จแล้ว',
-  evidence: 'รูปหลักฐานงาน',
+  evidence: 'รูปประกอบงาน',
   addEvidence: 'เพิ่มรูป: %{item}',
-  evidenceHint: 'ถ่ายงานที่จะถูกปิดทับไว้ก่อน เช่น เหล็กเสริม ท่อ และสายไฟ',
+  evidenceHint: 'ถ่ายรูปไว้ก่อนเทปูนหรือปิดทับ เช่น เหล็กเสริม ท่อ และสายไฟ',
   show: 'ดู',
   start: {
     label: 'เริ่มงวดงาน',
@@ -34,7 +34,7 @@ export const stages: Thai<typeof english> = {
   },
   ready: {
     label: 'แจ้งพร้อมตรวจรับ',
-    consequence: 'เจ้าของบ้านจะได้รับแจ้งให้ตรวจรับงาน และรายการตรวจจะแก้ไขไม่ได้',
+    consequence: 'เจ้าของบ้านจะได้รับแจ้งให้ตรวจรับงาน ระหว่างนี้จะแก้รายการตรวจไม่ได้',
   },
   history: 'ประวัติ',
   event: {

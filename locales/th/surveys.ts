@@ -4,7 +4,7 @@ import type { Thai } from '../types';
 export const surveys: Thai<typeof english> = {
   heading: 'แบบประเมินความพึงพอใจ',
   bannerAnswered: 'ขอบคุณที่ตอบแบบประเมิน',
-  length: '%{count} คำถาม',
+  length: 'มีทั้งหมด %{count} ข้อ',
   whoSees: 'เฉพาะผู้ดูแลระบบของบริษัทเท่านั้นที่เห็นคำตอบพร้อมชื่อของคุณ ทีมหน้างานและเจ้าของบ้านท่านอื่นจะไม่เห็น',
   begin: 'เริ่มตอบ',
   step: 'ข้อ %{step} จาก %{total}',
