@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { id, optionalText, text, textLength } from './fields';
 import { limits } from './limits';
 import { notificationKind } from './notifications';
-import { arabicDigits } from './numbers';
 import { flag, problem } from './problem';
+import { plain } from './typing';
 
 const MAX_EMAIL = 254;
 const MAX_PHONE = 40;
@@ -42,7 +42,7 @@ export const issuedPassword = z.object({ user, temporaryPassword: z.string().nul
 export type IssuedPassword = z.infer<typeof issuedPassword>;
 
 const email = optionalText(MAX_EMAIL)
-  .transform((value) => value && value.replaceAll('\u200b', '').toLowerCase())
+  .transform((value) => value && plain(value).toLowerCase())
   .superRefine((value, context) => {
     if (value && !z.regexes.email.test(value)) flag(context, problem('bad_email'));
   })
@@ -70,7 +70,7 @@ export const passwordInput = z.object({ currentPassword: password, newPassword }
 export const forgotInput = z.object({ accountId });
 export const resetInput = z.object({
   accountId,
-  code: text(1, limits.name).transform((typed) => arabicDigits(typed).replace(/[\s-]/g, '')),
+  code: text(1, limits.name).transform((typed) => plain(typed).replace(/[\s-]/g, '')),
   newPassword,
 });
 

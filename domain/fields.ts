@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { readNumber } from './numbers';
+import { readNumber, type Digits, type Unit } from './numbers';
 import { flag, problem } from './problem';
+import { visible } from './typing';
 
 const MAX_BAHT_DIGITS = 12;
 const MAX_TYPED_NUMBER = 40;
@@ -9,18 +10,18 @@ const LAST_YEAR = 2200;
 
 export const id = z.guid().toLowerCase();
 
-export const textLength = (value: string): number => Array.from(value.trim()).length;
+/** The code points that count towards a minimum. */
+export const textLength = (value: string): number => Array.from(visible(value).trim()).length;
 
 /** Trimmed text of `min` to `max` code points, without what PostgreSQL cannot store (NUL, half a surrogate pair). */
 export function text(min: number, max: number): z.ZodString {
   return z
     .string()
     .trim()
-    .overwrite((value) => value.replace(/\r\n?/g, '\n').replace(/^[\s\u200b]+$/, ''))
+    .overwrite((value) => (visible(value).trim() ? value.replace(/\r\n?/g, '\n') : ''))
     .superRefine((value, context) => {
-      const length = textLength(value);
-      if (length < min) flag(context, min === 1 ? problem('required') : problem('too_short', { min }));
-      else if (length > max) flag(context, problem('too_long', { max }));
+      if (textLength(value) < min) flag(context, min === 1 ? problem('required') : problem('too_short', { min }));
+      else if (Array.from(value).length > max) flag(context, problem('too_long', { max }));
       else if (/[\0\ud800-\udfff]/u.test(value)) flag(context, problem('bad_characters'));
     });
 }
@@ -46,20 +47,22 @@ export const instant = z.iso
   .superRefine(checkYear)
   .transform((value) => new Date(value).toISOString());
 
-const typedNumber = z.union([z.string(), z.number()]).transform((typed, context) => {
-  const reading = String(typed).length > MAX_TYPED_NUMBER ? 'number_too_large' : readNumber(String(typed));
-  if (typeof reading !== 'string') return reading;
-  flag(context, problem(String(typed).trim() ? reading : 'required'));
-  return z.NEVER;
-});
+const typedNumber = (unit: Unit): z.ZodType<Digits, string | number> =>
+  z.union([z.string(), z.number()]).transform((typed, context) => {
+    const reading = String(typed).length > MAX_TYPED_NUMBER ? 'number_too_large' : readNumber(String(typed), unit);
+    if (typeof reading !== 'string') return reading;
+    if (!textLength(String(typed))) flag(context, problem('required'));
+    else flag(context, problem(unit === 'percent' ? 'bad_percent' : reading));
+    return z.NEVER;
+  });
 
-export const money = typedNumber.transform(({ whole, fraction }, context) => {
+export const money = typedNumber('baht').transform(({ whole, fraction }, context) => {
   if (fraction.length > 2) flag(context, problem('too_many_decimals'));
   if (whole.length > MAX_BAHT_DIGITS) flag(context, problem('number_too_large'));
   return `${whole}.${fraction.padEnd(2, '0')}`;
 });
 
-export const percent = typedNumber.transform(({ whole, fraction }, context) => {
+export const percent = typedNumber('percent').transform(({ whole, fraction }, context) => {
   if (Number(fraction) !== 0 || Number(whole) > 100) flag(context, problem('bad_percent'));
   return Number(whole);
 });

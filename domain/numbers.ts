@@ -1,24 +1,24 @@
-const THAI_ZERO = 0x0e50;
+import { plain } from './typing';
 
-export function arabicDigits(typed: string): string {
-  return typed.replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - THAI_ZERO));
+/** What people type before and after a number of each kind. A Thai price may close with ".-". */
+const trimmings = {
+  baht: /^(฿|thb)|(\s*(฿|บาท|บ\.|ถ้วน|thb|baht|\.[-–]*))+$/gi,
+  percent: /^ร้อยละ|\.?\s*(%|เปอร์เซ็นต์)?$/g,
+};
+
+export type Unit = keyof typeof trimmings;
+
+export interface Digits {
+  whole: string;
+  fraction: string;
 }
 
-/** Drops what people type around a number: spaces, ฿, บาท, THB, % and the closing ".-" of a Thai price. */
-function bare(typed: string): string {
-  return arabicDigits(typed.normalize('NFKC'))
-    .replace(/[\s\u200b฿%]|บาท(ถ้วน)?|thb|baht/gi, '')
-    .replace(/\.-?$/, '');
-}
-
-type Reading = { whole: string; fraction: string } | 'not_a_number' | 'negative_number' | 'ambiguous_number';
-
-/** Reads a typed number exactly. A comma counts only as a thousands separator; any other use is ambiguous. */
-export function readNumber(typed: string): Reading {
-  const number = bare(typed);
-  if (/^[-−][\d.,]+$/.test(number)) return 'negative_number';
-  if (!/^[\d.,]*\d[\d.,]*$/.test(number)) return 'not_a_number';
-  const parts = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$/.exec(number);
+/** Reads a typed number exactly. A comma or a space counts only between thousands; any other use is ambiguous. */
+export function readNumber(typed: string, unit: Unit): Digits | 'not_a_number' | 'negative_number' | 'ambiguous_number' {
+  const number = plain(typed).replace(trimmings[unit], '').trim();
+  if (/^[-−][\d.,\s]+$/.test(number)) return 'negative_number';
+  if (!/^[\d.,\s]*\d[\d.,\s]*$/.test(number)) return 'not_a_number';
+  const parts = /^(\d*|[1-9]\d{0,2}(?:(?:, ?| )\d{3})+)(?:\.(\d+))?$/.exec(number);
   if (!parts) return 'ambiguous_number';
-  return { whole: parts[1].replaceAll(',', '').replace(/^0+/, '') || '0', fraction: parts[2] ?? '' };
+  return { whole: parts[1].replace(/\D/g, '').replace(/^0+/, '') || '0', fraction: parts[2] ?? '' };
 }

@@ -6,7 +6,7 @@ const extensions = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png':
 export function safeFileName(name: string, mime: keyof typeof extensions): string {
   const letters = Array.from(
     name
-      .replace(/\.(pdf|jpe?g|png|csv)$/i, '')
+      .replace(/\.(pdf|jpe?g|png|csv)\s*$/i, '')
       .replace(/[\0-\x1f\x7f/\\:*?"<>|%#[\]{}^`\u202a-\u202e\u2066-\u2069]/g, '_')
       .replace(/^[\s.]+/, ''),
   );

@@ -4,10 +4,15 @@ import { hash, verify } from '@node-rs/argon2';
 /** Argon2id with the library's defaults. The same letters match however a keyboard composed them. */
 export const hashPassword = (password: string): Promise<string> => hash(password.normalize('NFKC'));
 
-/** Takes as long without a stored hash as with one, so that timing does not show which accounts exist. */
+/**
+ * A password pasted with a stray space around it matches too. Takes as long without a stored hash as with one, so that
+ * timing does not show which accounts exist.
+ */
 export async function passwordMatches(stored: string | undefined, password: string): Promise<boolean> {
-  if (stored) return verify(stored, password.normalize('NFKC'));
-  await hashPassword(password);
+  for (const typed of new Set([password, password.trim()])) {
+    if (!stored) await hashPassword(typed);
+    else if (await verify(stored, typed.normalize('NFKC'))) return true;
+  }
   return false;
 }
 
