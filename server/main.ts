@@ -8,6 +8,9 @@ async function main(): Promise<void> {
   // A database error's other fields can quote a whole row, so only these are logged.
   const err = ({ code, stack }: NodeJS.ErrnoException): object => ({ code, stack });
   const log = pino({ level: settings.LOG_LEVEL, serializers: { err } }, pino.destination({ sync: false }));
+  // The job queue does not await the statement that marks a job done, so a connection cut just then would end the
+  // process. That job stays locked until `reviveJobs` frees it.
+  process.on('unhandledRejection', (reason) => log.error({ err: Object(reason) }, 'unhandled rejection'));
   const server = await startServer({ settings, log, now: () => new Date(), mailer: smtpMailer(settings) });
   log.info({ host: settings.HOST, port: server.port }, 'listening');
 

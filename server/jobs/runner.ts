@@ -1,7 +1,9 @@
-import { Logger, run, type TaskList } from 'graphile-worker';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Logger, run, type Task, type TaskList } from 'graphile-worker';
 import { sendResetCode } from '../auth/reset';
 import { issueCertificate } from '../certificates/issue';
 import { openDatabase } from '../db/database';
+import { databaseAnswers } from '../diagnostics/sql';
 import { sweepMedia } from '../media/sweep';
 import type { Service } from '../service';
 import { tickSurvey } from '../surveys/lifecycle';
@@ -10,6 +12,7 @@ import { forgetOldRows, reviveJobs } from './housekeeping';
 import { queue, type Jobs } from './queue';
 
 const CONCURRENCY = 4;
+const RECONNECT_MS = 500;
 
 /** Runs queued and timed work in this process. Answers with the function that stops it. */
 export async function startJobs(service: Service): Promise<() => Promise<void>> {
@@ -35,18 +38,32 @@ export async function startJobs(service: Service): Promise<() => Promise<void>> 
     },
   };
 
-  const { pool } = openDatabase(settings.DATABASE_URL, CONCURRENCY, log);
+  const queueDb = openDatabase(settings.DATABASE_URL, CONCURRENCY, log);
+  let stopping = false;
+  /** The queue may try just once to record how a job ended, so a job that ends in an outage waits for the database. */
+  function outlastingOutages(task: Task): Task {
+    return async (payload, helpers) => {
+      try {
+        await task(payload, helpers);
+      } finally {
+        while (!stopping && !(await databaseAnswers(queueDb))) await sleep(RECONNECT_MS);
+      }
+    };
+  }
+
+  const tasks = Object.entries({ ...queued, ...timed }) as [string, Task][];
   const runner = await run({
-    pgPool: pool,
+    pgPool: queueDb.pool,
     concurrency: CONCURRENCY,
     noHandleSignals: true,
-    taskList: { ...(queued as TaskList), ...timed },
+    taskList: Object.fromEntries(tasks.map(([name, task]) => [name, outlastingOutages(task)])),
     // 20:00 UTC is 03:00 in Bangkok.
     crontab: '* * * * * reviveJobs\n0 20 * * * nightly',
     logger: new Logger(() => (level, message) => log[level === 'error' ? 'warn' : 'debug'](message)),
   });
   return async () => {
+    stopping = true;
     await runner.stop();
-    await pool.end();
+    await queueDb.pool.end();
   };
 }
