@@ -29,7 +29,7 @@ export interface MediaStore {
   /** A file that cannot be removed is left for the sweep. */
   discard(key: string, variants?: Variant[]): Promise<void>;
   folders(): Promise<string[]>;
-  keysOlderThan(folder: string, cutoff: Date): Promise<string[]>;
+  filesOlderThan(folder: string, cutoff: Date): Promise<{ key: string; isUpload: boolean }[]>;
 }
 
 export async function openMediaStore(root: string): Promise<MediaStore> {
@@ -66,13 +66,12 @@ export async function openMediaStore(root: string): Promise<MediaStore> {
 
     folders: async () => (await readdir(root)).filter((name) => /^[0-9a-f]{2}$/.test(name)),
 
-    async keysOlderThan(folder, cutoff) {
-      const keys: string[] = [];
+    async filesOlderThan(folder, cutoff) {
+      const names: string[] = [];
       for (const name of await readdir(join(root, folder))) {
-        if (OUR_FILE.test(name) && (await stat(join(root, folder, name))).mtime < cutoff)
-          keys.push(name.slice(0, KEY_LENGTH));
+        if (OUR_FILE.test(name) && (await stat(join(root, folder, name))).mtime < cutoff) names.push(name);
       }
-      return keys;
+      return names.map((name) => ({ key: name.slice(0, KEY_LENGTH), isUpload: name.endsWith(suffixes.upload) }));
     },
   };
 }
