@@ -4,7 +4,8 @@ import { Conditions } from '../db/conditions';
 import type { Table } from '../db/tables';
 import { idOf } from '../http/input';
 import { found } from '../http/refusal';
-import { requireRight, type Call, type Viewer } from './viewer';
+import type { OpenCall } from '../http/route';
+import { admit, claimsOf, requireRight, viewerSql, type Call, type Viewer } from './viewer';
 
 /** The ids of the projects that a user is a member of. */
 export const membershipsSql = (userId: string): string =>
@@ -37,4 +38,18 @@ export const reachProject = (call: Call, action?: Action): Promise<string> => re
 /** The same, for the project of the record in the path. */
 export function reachProjectOf(call: Call, { name }: Table<unknown>, action?: Action): Promise<string> {
   return reach(call, `select project_id from ${name} where id = $1`, action);
+}
+
+/** Reads columns of the record in the path, in one statement with the session and the access check. */
+export function visibleRecord<Row>(
+  { name }: Table<unknown>,
+  columns: string,
+  condition = 'true',
+): (call: OpenCall) => Promise<Row> {
+  const sql = viewerSql(`(select to_json(r) from (
+    select ${columns} from ${name} where id = $2 and ${condition} and ${maySeeSql(`${name}.project_id`)}) r) as record`);
+  return async (call) => {
+    const row = await call.service.db.first<Viewer & { record: Row | null }>(sql, claimsOf(call).sessionId, idOf(call));
+    return found(admit(call, row).record);
+  };
 }

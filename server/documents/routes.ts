@@ -1,24 +1,25 @@
 import { whyNotChangeDocument } from '@/domain/documentRules';
 import { documentChange, type Document } from '@/domain/documents';
 import { safeFileName } from '@/utils/fileNames';
-import { reachProject, reachProjectOf } from '../access/projects';
+import { reachProject, reachProjectOf, visibleRecord } from '../access/projects';
 import { route, type Call } from '../access/viewer';
 import { bodyOf, idOf } from '../http/input';
 import { projectList } from '../http/lists';
 import { enforce, found } from '../http/refusal';
 import { created, openRoute, type Route } from '../http/route';
-import { sendMedia } from '../media/send';
+import { fileRoute } from '../media/send';
 import { withUpload } from '../media/upload';
 import { blankNotices } from '../notifications/sql';
 import { membersOf } from '../projects/sql';
 import { writeProject, type ProjectWrite } from '../writes/write';
-import { documents, documentWithKey, updateDocument, withdrawDocument } from './sql';
+import { documents, updateDocument, withdrawDocument } from './sql';
 import { storeDocument } from './upload';
 
-async function reachFile(call: Call): Promise<Document & { key: string }> {
-  await reachProjectOf(call, documents);
-  return found(await documentWithKey(call.service.db, idOf(call)));
-}
+const storedDocument = visibleRecord<Document & { key: string }>(
+  documents,
+  `${documents.columns}, file_key as key`,
+  documents.shown,
+);
 
 async function writeDocument<T>(call: Call, work: (write: ProjectWrite, document: Document) => Promise<T>): Promise<T> {
   return writeProject(call, await reachProjectOf(call, documents, 'manageDocuments'), async (write) => {
@@ -29,21 +30,18 @@ async function writeDocument<T>(call: Call, work: (write: ProjectWrite, document
 }
 
 export const documentRoutes: Route[] = [
-  route('get', '/documents/:id/file', async (call) => {
-    const { key, name, mime, sha256 } = await reachFile(call);
+  fileRoute('/documents/:id/file', async (call) => {
+    const { key, name, mime, sha256 } = await storedDocument(call);
     call.res.attachment(safeFileName(name, mime));
     // The app keeps its own copy, which a withdrawal removes. One in an HTTP cache would stay.
-    await sendMedia(call, key, 'file', {
-      'Content-Type': mime,
-      ETag: `"${sha256}"`,
-      'Cache-Control': 'private, no-store',
-    });
+    const headers = { 'Content-Type': mime, ETag: `"${sha256}"`, 'Cache-Control': 'private, no-store' };
+    return { key, variant: 'file', headers };
   }),
 
-  route('get', '/documents/:id/thumb', async (call) => {
-    const { key, thumbUrl } = await reachFile(call);
+  fileRoute('/documents/:id/thumb', async (call) => {
+    const { key, thumbUrl } = await storedDocument(call);
     found(thumbUrl);
-    await sendMedia(call, key, 'thumbnail');
+    return { key, variant: 'thumbnail' };
   }),
 
   openRoute('get', '/projects/:id/documents', projectList(documents)),

@@ -15,13 +15,6 @@ export const documents = table<Document>({
   shown: 'withdrawn_at is null',
 });
 
-export function documentWithKey(db: Db, id: string): Promise<(Document & { key: string }) | undefined> {
-  return db.first(
-    `select ${documents.columns}, file_key as key from documents where id = $1 and ${documents.shown}`,
-    id,
-  );
-}
-
 export function insertDocument(
   { db, project, by, now }: ProjectWrite,
   { id = randomUUID(), ...input }: NewDocument & { name: string; inspectionId?: string },

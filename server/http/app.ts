@@ -41,14 +41,14 @@ export function createApp(service: Service, routes: Route[]): Express {
     blame('TRUSTED_PROXIES')(error as Error);
   }
   // The server sends no pages, so Helmet's other headers would protect nothing.
-  app.use(logRequests(service.log), helmet.xContentTypeOptions(), helmet.strictTransportSecurity(), compression());
+  app.use(logRequests(service.log), helmet.xContentTypeOptions(), helmet.strictTransportSecurity());
 
   if (service.middleware) app.use(service.middleware);
 
-const readJson = express.json({ limit: MAX_JSON });
-  for (const { method, path, handle } of routes) {
+  const [compress, readJson] = [compression(), express.json({ limit: MAX_JSON })];
+  for (const { method, path, handle, sendsFile } of routes) {
     const answer: RequestHandler = async (req, res) => send(res, await handle({ service, req, res }));
-    app[method](path, method === 'get' ? [answer] : [readJson, answer]);
+    app[method](path, ...(sendsFile ? [] : [compress]), ...(method === 'get' ? [] : [readJson]), answer);
   }
   app.use((_req, _res, next) => next(new Refusal('not_found')));
   return app.use(answerErrors(service.log));

@@ -17,6 +17,8 @@ export interface Route {
   method: Method;
   path: string;
   handle: (call: OpenCall) => Promise<Answer>;
+  /** Photos and PDFs are compressed already, so they go straight to the socket. */
+  sendsFile?: boolean;
 }
 
 /** A route that needs no sign-in, or checks it in the same statement as its read. */

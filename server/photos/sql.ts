@@ -31,10 +31,6 @@ export function insertPhoto(
   );
 }
 
-export async function photoFileKey(db: Db, id: string): Promise<string> {
-  return (await db.one<{ key: string }>('select file_key as key from photos where id = $1', id)).key;
-}
-
 /** Gives the writer's own uploads to a record, which makes them show. A photo's stage is its source's. */
 export async function attachPhotos(
   { db, project, by }: ProjectWrite,

@@ -70,6 +70,32 @@ test('a download resumes with Range', async () => {
   expect(outcome(await from(2000))).toBe('416 bad_range');
 });
 
+test('a large file arrives exact for slow readers, whole or in part, while another reader leaves', async () => {
+  const bytes = pdf(9_000_001);
+  const { fileUrl } = await house.document({}, bytes);
+  const Authorization = `Bearer ${house.customer.session.accessToken}`;
+  const asks = [
+    {},
+    { Range: 'bytes=7-8000000' },
+    { Range: 'bytes=-5' },
+    { Range: 'bytes=7-', 'If-Range': '"another"' },
+    {},
+  ];
+  const replies = await Promise.all(
+    asks.map((ask) => fetch(company.url + fileUrl, { headers: { Authorization, ...ask } })),
+  );
+  await replies.pop().body.cancel();
+
+  const received = [];
+  for (const reply of replies) received.push([reply.status, sha256(Buffer.from(await reply.arrayBuffer()))]);
+  expect(received).toEqual([
+    [200, sha256(bytes)],
+    [206, sha256(bytes.subarray(7, 8_000_001))],
+    [206, sha256(bytes.subarray(-5))],
+    [200, sha256(bytes)],
+  ]);
+});
+
 test('a document has one next revision, and its own file stays', async () => {
   const bytes = pdf();
   const first = await house.document({}, bytes);
