@@ -133,13 +133,17 @@ const onlyStage = {
 
 export const routeNames = Object.keys(table());
 
-/** A house with one record of every kind, and a request for every route. Sent in order by the right role, they succeed. */
-export async function furnishedHouse(company) {
-  const house = await company.house({ stages: [onlyStage] });
+export const furnishedHouse = async (company) =>
+  furnish(await company.house({ stages: [onlyStage] }), (await company.person('staff')).user);
+
+/**
+ * Gives a house one record of every kind, and answers with a request for every route. Sent in order by the right role,
+ * they succeed. `user` is a spare account for the admin's routes to work on.
+ */
+export async function furnish(house, user) {
   const [stage, photo, file] = [await house.stage(1), await house.photo(), await jpeg()];
   await house.update({ photoIds: [photo.id] });
   const complaint = await house.customer.post(`/surveys/${(await house.survey()).id}/responses`, answersOf(1, 'Speed'));
-  const { user } = await company.person('staff');
 
   // A path's parameter is found here by the segment before it.
   const ids = {
@@ -151,11 +155,11 @@ export async function furnishedHouse(company) {
     issues: (await house.issue()).id,
     appointments: (await house.appointment()).id,
     surveys: (await house.survey()).id,
-    draft: (await company.admin.post('/surveys', surveyInput)).id,
+    draft: (await house.admin.post('/surveys', surveyInput)).id,
     users: user.id,
     members: user.id,
     'follow-ups': complaint.id,
-    'stage-templates': (await company.admin.post('/stage-templates', { name: 'Usual', projectId: house.id })).id,
+    'stage-templates': (await house.admin.post('/stage-templates', { name: 'Usual', projectId: house.id })).id,
     'survey-templates': 'handover',
     'push-tokens': 'a-token',
   };
