@@ -2,10 +2,10 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { CACHE, useWorkspace } from '@/contexts/WorkspaceContext';
 import type { Kind } from '@/domain/sync';
-import { countByCategory, getRecord, listRecords, type Filter, type Local } from '@/services/cache/records';
+import { countByCategory, getRecord, listIds, listRecords, type Filter, type Local } from '@/services/cache/records';
 import { useStore } from './useStore';
 
-export type { Filter, Local };
+export type { Local };
 
 const PAGE = 30;
 
@@ -14,6 +14,12 @@ export function useRecords<K extends Kind>(kind: K, filter: Filter = {}): Local<
   const { db } = useWorkspace();
   const queryFn = (): Promise<Local<K>[]> => listRecords(db, kind, filter);
   return useQuery({ queryKey: [CACHE, kind, filter], queryFn, staleTime: Infinity }).data;
+}
+
+export function useRecordIds(kind: Kind, filter: Filter): string[] | undefined {
+  const { db } = useWorkspace();
+  const queryKey = [CACHE, kind, filter, 'ids'];
+  return useQuery({ queryKey, queryFn: () => listIds(db, kind, filter), staleTime: Infinity }).data;
 }
 
 /** Null if the cache has no such record. */

@@ -15,9 +15,11 @@ interface Props {
   all?: boolean;
   /** For a strip inside something that is itself tapped. */
   still?: boolean;
+  /** The stage whose photos these all are. The viewer then finds them itself, as they can be too many to list. */
+  stageId?: string;
 }
 
-export function PhotoStrip({ ids, columns = 4, all, still }: Props): ReactNode {
+export function PhotoStrip({ ids, columns = 4, all, still, stageId }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useText();
   if (!ids.length) return null;
@@ -52,7 +54,12 @@ export function PhotoStrip({ ids, columns = 4, all, still }: Props): ReactNode {
           <Tap
             key={index}
             style={cell}
-            onPress={() => router.push({ pathname: '/viewer', params: { start: id, ids: ids.join() } })}
+            onPress={() =>
+              router.push({
+                pathname: '/viewer',
+                params: stageId ? { start: id, parentId: stageId } : { start: id, ids: ids.join() },
+              })
+            }
           >
             {picture}
           </Tap>

@@ -25,7 +25,7 @@ function inRows(photos: Photo[], columns: number): Photo[][] {
   return rows;
 }
 
-export function PhotosByDay(filter: { projectId: string; category: PhotoCategory }): ReactNode {
+export function PhotosByDay(filter: { projectId: string; category: PhotoCategory } | { parentId: string }): ReactNode {
   const { t, day, instant } = useText();
   const { items, more } = usePagedRecords('photo', filter);
   const columns = useTwoPanes() ? 4 : 3;
@@ -34,17 +34,15 @@ export function PhotosByDay(filter: { projectId: string; category: PhotoCategory
       {Array.from({ length: columns }, (_, index) => {
         const photo = photos.at(index);
         if (!photo) return <View key={index} style={styles.cell} />;
+        const label = t('photos.takenAt', { at: instant(photo.takenAt) });
         return (
           <Tap
             key={index}
             style={styles.cell}
+            aria-label={label}
             onPress={() => router.push({ pathname: '/viewer', params: { ...filter, start: photo.id } })}
           >
-            <PhotoPicture
-              id={photo.id}
-              label={t('photos.takenAt', { at: instant(photo.takenAt) })}
-              style={styles.photo}
-            />
+            <PhotoPicture id={photo.id} label={label} style={styles.photo} />
           </Tap>
         );
       })}

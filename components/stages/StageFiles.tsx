@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { currentRevisions } from '@/domain/documentRules';
 import type { Stage } from '@/domain/stages';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecordIds, useRecords } from '@/hooks/useRecords';
 import { useText } from '@/hooks/useText';
 import { Button } from '../common/Button';
 import { Section } from '../common/Card';
@@ -27,15 +28,14 @@ export function StageDocuments({ stage: { id, projectId } }: { stage: Stage }): 
 
 export function StagePhotos({ stageId }: { stageId: string }): ReactNode {
   const { t } = useText();
-  const [all, setAll] = useState(false);
-  const ids = useRecords('photo', { parentId: stageId })?.map(({ id }) => id);
+  const ids = useRecordIds('photo', { parentId: stageId });
   if (!ids?.length) return null;
-  const seeAll = !all && ids.length > COLUMNS && (
-    <Button small kind="plain" label={t('common.seeAll')} onPress={() => setAll(true)} />
+  const seeAll = ids.length > COLUMNS && (
+    <Button small kind="plain" label={t('common.seeAll')} onPress={() => router.push(`/stages/${stageId}/photos`)} />
   );
   return (
     <Section title={t('projects.section.photo')} aside={seeAll}>
-      <PhotoStrip ids={ids} columns={COLUMNS} all={all} />
+      <PhotoStrip ids={ids} columns={COLUMNS} stageId={stageId} />
     </Section>
   );
 }

@@ -76,6 +76,16 @@ export async function listRecords<K extends Kind>(db: Reader, kind: K, filter: F
   return rows.map(({ body }) => JSON.parse(body));
 }
 
+/** Quick even for thousands of records, since it reads only an index and crosses from SQLite once. */
+export async function listIds(db: Reader, kind: Kind, filter: Filter): Promise<string[]> {
+  const [where, ...values] = matching(kind, filter);
+  const [{ ids }] = await db.all<{ ids: string | null }>(
+    `select group_concat(id order by sort, id) as ids from records where ${where}`,
+    ...values,
+  );
+  return ids?.split(',') ?? [];
+}
+
 export async function getRecord<K extends Kind>(db: Reader, kind: K, id: string): Promise<Local<K> | null> {
   return (await listRecords(db, kind, { ids: [id] })).at(0) ?? null;
 }
