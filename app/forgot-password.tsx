@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { AuthCard } from '@/components/auth/AuthCard';
+import { NewPasswordField } from '@/components/auth/PasswordFields';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { FormFailure } from '@/components/form/FormPage';
 import { TextField } from '@/components/form/TextField';
-import { limits } from '@/domain/limits';
 import { useForgotForm, useResetForm, type CodeRequest } from '@/hooks/useSignIn';
 import { useText } from '@/hooks/useText';
 
@@ -16,14 +16,7 @@ function EnterCode({ accountId, sms }: CodeRequest): ReactNode {
     <>
       {!sms && !accountId.includes('@') && <Notice text={t('auth.noSms')} />}
       <TextField form={form} name="code" holds="code" label={t('auth.code')} />
-      <TextField
-        last
-        form={form}
-        name="newPassword"
-        holds="newPassword"
-        label={t('auth.newPassword')}
-        hint={t('problems.weak_password', { min: limits.passwordMin })}
-      />
+      <NewPasswordField form={form} name="newPassword" />
       <FormFailure form={form} />
       <Button label={t('auth.savePassword')} busy={form.busy} onPress={form.submit} />
     </>

@@ -63,6 +63,7 @@ export const radius = { s: 8, m: 12, l: 16, xl: 24, round: 999 } as const;
 export const size = {
   touch: 44,
   button: 48,
+  header: 68,
   thumbnail: 84,
   /** The widest that a form's card, a page's content and a list pane grow. */
   form: 460,

@@ -95,4 +95,3 @@ export type Preferences = z.infer<typeof preferences>;
 
 /** Changing the e-mail or phone, which are sign-in IDs, needs `currentPassword`. */
 export const profileChange = preferences.extend({ displayName, email, phone, currentPassword: password }).partial();
-export type ProfileChange = z.infer<typeof profileChange>;

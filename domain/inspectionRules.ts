@@ -6,7 +6,7 @@ import { limits } from './limits';
 import type { Stage } from './stages';
 
 /** The issues that a decision raises. A report that lists no defects raises one, from its comment and photos. */
-export function findingsOf(input: NewInspection): Finding[] {
+function findingsOf(input: NewInspection): Finding[] {
   if (input.result === 'accepted') return input.reservations;
   return input.defects.length ? input.defects : [{ text: input.comment ?? '', photoIds: input.photoIds }];
 }

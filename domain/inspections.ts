@@ -24,7 +24,7 @@ export const inspection = z.object({
 export type Inspection = z.infer<typeof inspection>;
 
 /** Something that the customer found. It becomes a linked issue with this `id`. */
-export const reservation = z.object({
+const reservation = z.object({
   id: id.optional(),
   text: text(limits.issueTitleMin, limits.text),
   place: optionalText(limits.place),

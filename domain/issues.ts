@@ -18,7 +18,6 @@ const issueEvent = z.object({
   note: z.string().nullable(),
   photoIds: z.array(id),
 });
-export type IssueEvent = z.infer<typeof issueEvent>;
 
 export const issue = z.object({
   id,

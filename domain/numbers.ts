@@ -14,7 +14,10 @@ export interface Digits {
 }
 
 /** Reads a typed number exactly. A comma or a space counts only between thousands; any other use is ambiguous. */
-export function readNumber(typed: string, unit: Unit): Digits | 'not_a_number' | 'negative_number' | 'ambiguous_number' {
+export function readNumber(
+  typed: string,
+  unit: Unit,
+): Digits | 'not_a_number' | 'negative_number' | 'ambiguous_number' {
   const number = plain(typed).replace(trimmings[unit], '').trim();
   if (/^[-−][\d.,\s]+$/.test(number)) return 'negative_number';
   if (!/^[\d.,\s]*\d[\d.,\s]*$/.test(number)) return 'not_a_number';

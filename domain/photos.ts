@@ -35,4 +35,3 @@ export const newPhoto = z.object({
   category: photoCategory.default('other'),
   takenAt: instant.optional(),
 });
-export type NewPhoto = z.infer<typeof newPhoto>;

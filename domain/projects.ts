@@ -37,13 +37,10 @@ function checkDates(input: { startDate?: string; plannedEndDate?: string }, cont
   }
 }
 
-export const projectDetails = details.superRefine(checkDates);
-
 export const newProject = details.extend({ id: id.optional(), stages: stagePlans }).superRefine(checkDates);
 export type NewProject = z.infer<typeof newProject>;
 
 export const projectChange = details.extend({ status: projectStatus }).partial().superRefine(checkDates);
-export type ProjectChange = z.infer<typeof projectChange>;
 
 export function whyNotSetStatus(
   status: ProjectStatus,

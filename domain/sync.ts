@@ -48,4 +48,3 @@ const changes = z.object({
 export type Changes = z.infer<typeof changes>;
 
 export const syncAnswer = z.object({ active: z.boolean(), changes: changes.optional() });
-export type SyncAnswer = z.infer<typeof syncAnswer>;

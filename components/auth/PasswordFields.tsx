@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { limits } from '@/domain/limits';
 import type { AppForm } from '@/hooks/forms/useAppForm';
 import { useText } from '@/hooks/useText';
+import type { FieldProps } from '../form/Field';
 import { TextField } from '../form/TextField';
+
+export function NewPasswordField<Values extends FieldValues>(
+  field: Pick<FieldProps<Values>, 'form' | 'name'>,
+): ReactNode {
+  const { t } = useText();
+  const hint = t('problems.weak_password', { min: limits.passwordMin });
+  return <TextField {...field} last holds="newPassword" label={t('auth.newPassword')} hint={hint} />;
+}
 
 interface Props {
   form: AppForm<{ currentPassword: string; newPassword: string }>;
@@ -11,18 +21,10 @@ interface Props {
 }
 
 export function PasswordFields({ form, currentLabel }: Props): ReactNode {
-  const { t } = useText();
   return (
     <>
       {currentLabel ? <TextField form={form} name="currentPassword" holds="password" label={currentLabel} /> : null}
-      <TextField
-        last
-        form={form}
-        name="newPassword"
-        holds="newPassword"
-        label={t('auth.newPassword')}
-        hint={t('problems.weak_password', { min: limits.passwordMin })}
-      />
+      <NewPasswordField form={form} name="newPassword" />
     </>
   );
 }

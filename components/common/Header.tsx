@@ -32,7 +32,7 @@ export function Header({ title, subtitle, action }: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const { t } = useText();
   return (
-    <Row gap="m" style={[styles.header, { paddingTop: top + space.s, minHeight: top + HEIGHT }]}>
+    <Row gap="m" style={[styles.header, { paddingTop: top + space.s, minHeight: top + size.header }]}>
       {frame === 'pushed' && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
       {frame === 'tab' && <Logo />}
       <Column grow gap="none">
@@ -49,8 +49,6 @@ export function Header({ title, subtitle, action }: HeaderProps): ReactNode {
     </Row>
   );
 }
-
-const HEIGHT = 68;
 
 const useStyles = themedStyles(({ colors }) => ({
   header: {

@@ -12,7 +12,7 @@ export interface FieldProps<Values extends FieldValues> {
 }
 
 /** The first message in a field's error, which for a list may lie in one of its items. */
-export function messageIn(error: unknown): string | undefined {
+function messageIn(error: unknown): string | undefined {
   if (!error || typeof error !== 'object') return undefined;
   if ('message' in error && typeof error.message === 'string') return error.message;
   return Object.values(error).map(messageIn).find(Boolean);

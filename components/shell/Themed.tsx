@@ -3,15 +3,17 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { paperTheme } from '@/constants/paperTheme';
 import { themedStyles, useTheme } from '@/constants/styles';
-import { fonts, fontSizes, lineHeightOf } from '@/constants/theme';
+import { fonts, fontSizes, lineHeightOf, size, space } from '@/constants/theme';
 
 /** Gives the theme to the libraries that draw parts of the app. */
 export function Themed({ children }: { children: ReactNode }): ReactNode {
   const theme = useTheme();
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
   const navigation = theme.dark ? DarkTheme : DefaultTheme;
   return (
     <GestureHandlerRootView>
@@ -21,6 +23,9 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
           {children}
           <Toaster
             position="top-center"
+            // Below the header and its tabs, so that they stay in reach.
+            offset={top + size.header + size.button + space.xs}
+            positionerStyle={styles.toasts}
             toastOptions={{
               style: styles.toast,
               titleStyle: styles.title,
@@ -37,6 +42,7 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
 const small = { fontSize: fontSizes.small, lineHeight: lineHeightOf(fontSizes.small), fontWeight: 'normal' } as const;
 
 const useStyles = themedStyles(({ colors }) => ({
+  toasts: { maxWidth: size.form, alignSelf: 'center' },
   toast: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   title: { ...small, fontFamily: fonts.bold, color: colors.heading },
   text: { ...small, fontFamily: fonts.regular, color: colors.body },

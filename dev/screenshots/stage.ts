@@ -5,6 +5,9 @@ import { House } from '@/test/support/house';
 import { seedDemo } from '../demo/seed';
 import { startDevServer } from '../server/devServer';
 
+/** The message of an error that a tour causes. */
+export const ON_PURPOSE = 'No space left on device';
+
 const LONG = 'ผู้ใหญ่บ้านแจ้งว่าที่ปั๊มน้ำด้านหลังห้องน้ำชั้นล่างมีน้ำซึมทั้งสี่มุม';
 
 async function lengthen({ admin, owner, foreman }, house) {
@@ -40,9 +43,14 @@ export async function setStage(browser, { long, ...device }) {
     ...people,
     house,
     houseOf,
-    errors: () => apps.flatMap((app) => app.errors),
+    errors: () => apps.flatMap((app) => app.errors).filter((error) => !error.includes(ON_PURPOSE)),
     async bareHouse() {
-      const customer = await enrol(admin, { role: 'customer', displayName: 'สุดา', email: 'bare@example.com', locale });
+      const customer = await enrol(admin, {
+        role: 'customer',
+        displayName: 'สุดา',
+        email: `bare${apps.length}@example.com`,
+        locale,
+      });
       return officeOf(admin).house({ name: 'บ้านคุณสุดา' }, { customer, staff: foreman });
     },
     async open(person) {

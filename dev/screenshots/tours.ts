@@ -1,8 +1,9 @@
 // Walks through every screen and state. `see(app, name)` is called at each: to photograph it, or to check it.
 import { asFile } from '@/test/support/browser';
-import { deliver, onRequests } from '@/test/support/link';
+import { answerWith, deliver, onRequests } from '@/test/support/link';
 import { pdf } from '@/test/support/samples';
 import { drawPicture } from '../demo/pictures';
+import { ON_PURPOSE } from './stage';
 
 const containing = (text) => new RegExp(text.replace(/[+()]/g, '\\$&'));
 const photos = (...scenes) => Promise.all(scenes.map(async (scene) => asFile('site.jpg', await drawPicture(scene))));
@@ -71,6 +72,7 @@ async function homeowner({ open, owner, house }, see) {
   await tap(t('appointments.sendRequest'));
   await here('reschedule-errors');
   await visit('stage-accepted', `/stages/${(await house.stage(4)).id}`);
+  await visit('stage-photos', `/stages/${(await house.stage(4)).id}/photos`);
   await visit('stage-to-inspect', `/stages/${(await house.stage(5)).id}`);
   await tap(t('inspections.noteDefect'));
   await field(t('inspections.finding.defects.text')).fill('น้ำรั่วที่ปั๊มน้ำ ผู้ใหญ่เห็นเมื่อเช้า');
@@ -210,6 +212,46 @@ async function states({ open, bareHouse }, see) {
   await here('refused-draft');
 }
 
+/** Runs in the page: makes a built-in method throw, until the next load. */
+function breakMethod([type, method, message]) {
+  globalThis[type].prototype[method] = () => {
+    throw new Error(message);
+  };
+}
+
+async function mishaps({ open, bareHouse }, see) {
+  const house = await bareHouse();
+  const names = { damaged: 'แบบโครงสร้าง', refused: 'ใบเสนอราคา', no_space: 'แบบระบบไฟฟ้า' };
+  for (const name of Object.values(names)) await house.document({ name });
+  await house.appointment();
+  const { t, here, visit, tap, tab, text, page, link } = guide(await open(house.customer), see);
+  const fail = (state) =>
+    tap(new RegExp(`^${names[state]}`)).then(() =>
+      text(t(`documents.file.${state}`))
+        .first()
+        .waitFor(),
+    );
+  await page.evaluate(() => localStorage.setItem('notifications', 'denied'));
+  await visit('reminders-blocked', `${house.path}/sections?tab=appointment`);
+
+  await tab(t('projects.section.document'));
+  link.fault = onRequests(/\/file/, answerWith(200, pdf(), { 'Content-Type': 'application/pdf' }), Infinity);
+  await fail('damaged');
+  link.fault = onRequests(/\/file/, answerWith(404, { code: 'not_found', message: t('problems.not_found') }));
+  await fail('refused');
+  await page.evaluate(breakMethod, ['IDBObjectStore', 'put', ON_PURPOSE]);
+  await fail('no_space');
+  await here('downloads-failed');
+
+  await house.update({ text: 'เทพื้นชั้นสองแล้ว' });
+  await text(t('notices.update')).waitFor();
+  await here('push');
+  await page.evaluate(breakMethod, ['Date', 'toISOString', ON_PURPOSE]);
+  await tab(t('projects.section.update'));
+  await text(t('common.crashed')).waitFor();
+  await here('crash');
+}
+
 async function office({ open, admin, house, owner }, see) {
   const app = await open(admin);
   const { t, here, visit, tap, tab, field, page, pickDate, radio } = guide(app, see);
@@ -263,4 +305,4 @@ async function office({ open, admin, house, owner }, see) {
   await visit('admin-offline', '/admin');
 }
 
-export const tours = { signingIn, homeowner, survey, foreman, states, office };
+export const tours = { signingIn, homeowner, survey, foreman, states, office, mishaps };

@@ -22,6 +22,19 @@ test('check 8: an appointment 3 hours away gets only the 2-hour reminder', async
   await customer.page.clock.setSystemTime(new Date(at));
   await expect(customer.text('Reminder: Site inspection')).toHaveCount(1);
   expect(await reminders(customer)).toEqual([]);
+  await customer.text('Reminder: Site inspection').click();
+  await expect(customer.button('Ask to reschedule')).toBeVisible();
+});
+
+test('a push opens its record, and leaves Back in reach', async ({ house, open }) => {
+  const app = await open(house.customer);
+  await expect.poll(async () => (await house.customer.get('/me')).pushTokens).toHaveLength(1);
+  await app.tap('Documents');
+  await house.update();
+  const [toast, back] = [await app.text('New site update').boundingBox(), await app.button('Back').boundingBox()];
+  await app.tap('Open');
+  await expect(app.page.getByRole('heading', { name: 'Site update', exact: true })).toBeVisible();
+  expect(toast.y + toast.height).toBeGreaterThan(back.y + back.height);
 });
 
 test('an appointment is rescheduled, confirmed and cancelled', async ({ house, open }) => {

@@ -31,7 +31,10 @@ test.each(['123 456', '๑๒๓๔๕๖', '１２３４５６', '\u200e123456\
 test('a password pasted with a stray space matches, and one chosen with a space needs it', async () => {
   expect(await passwordMatches(await hashPassword('abcd-2345-efgh'), 'abcd-2345-efgh ')).toBe(true);
   const spaced = await hashPassword('two words 1 ');
-  expect([await passwordMatches(spaced, 'two words 1 '), await passwordMatches(spaced, 'two words 1')]).toEqual([true, false]);
+  expect([await passwordMatches(spaced, 'two words 1 '), await passwordMatches(spaced, 'two words 1')]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('invisible characters do not count towards a minimum', () => {

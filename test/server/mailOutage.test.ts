@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startCompany } from '../support/company';
-import { startMailServer } from './mailServer';
+import { startSmtp } from '../support/smtp';
 import { eventually, jobsDone } from './replies';
 
 let mail, company;
 
 beforeAll(async () => {
-  mail = await startMailServer();
+  mail = await startSmtp();
   company = await startCompany({}, { mailer: mail.mailer });
 });
 afterAll(() => company.stop().then(mail.stop));

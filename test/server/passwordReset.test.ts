@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { Caller, signIn } from '@/dev/server/caller';
 import { startCompany } from '../support/company';
-import { startMailServer } from './mailServer';
+import { startSmtp } from '../support/smtp';
 import { atOnce, attempt, jobsDone } from './replies';
 
 const NEW_PASSWORD = 'another1234';
@@ -9,7 +9,7 @@ const NEW_PASSWORD = 'another1234';
 let mail, company, nobody, person;
 
 beforeAll(async () => {
-  mail = await startMailServer();
+  mail = await startSmtp();
   company = await startCompany({}, { mailer: mail.mailer });
   nobody = new Caller(company.url);
 });

@@ -46,8 +46,7 @@ export async function startProduction() {
   const [storage, mail, proxy] = await Promise.all([newStorage(), startSmtp(), openLink()]);
   const settings = {
     ...storage.settings,
-    SMTP_URL: mail.url,
-    MAIL_FROM: 'office@example.com',
+    ...mail.settings,
     HOST: '127.0.0.1',
     PORT: '0',
     LOG_LEVEL: 'info',
