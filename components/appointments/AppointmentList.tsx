@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { kindIcons } from '@/constants/looks';
 import { isUpcoming } from '@/domain/appointmentRules';
+import { useReminderPermission } from '@/hooks/useNotices';
 import { useNow } from '@/hooks/useNow';
 import { useRecords } from '@/hooks/useRecords';
 import { useText } from '@/hooks/useText';
@@ -12,6 +13,7 @@ import { RemindersBlocked } from './RemindersBlocked';
 export function AppointmentList({ projectId }: { projectId: string }): ReactNode {
   const { t } = useText();
   const now = useNow();
+  const { blocked } = useReminderPermission();
   const all = useRecords('appointment', { projectId });
   return (
     <List
@@ -21,7 +23,7 @@ export function AppointmentList({ projectId }: { projectId: string }): ReactNode
           ...all.filter((each) => !isUpcoming(each, now)).reverse(),
         ]
       }
-      header={<RemindersBlocked />}
+      header={blocked && <RemindersBlocked />}
       headingOf={(appointment) => t(isUpcoming(appointment, now) ? 'appointments.upcoming' : 'appointments.past')}
       row={(appointment) => <AppointmentCard appointment={appointment} />}
       empty={

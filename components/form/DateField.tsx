@@ -19,10 +19,11 @@ interface Dating {
 
 interface InputProps extends Dating {
   value: string | null | undefined;
+  error?: boolean;
   onChange: (value: string | null) => void;
 }
 
-export function DateInput({ label, withTime = false, optional, value, onChange }: InputProps): ReactNode {
+export function DateInput({ label, withTime = false, optional, value, error, onChange }: InputProps): ReactNode {
   const { DatePicker } = usePorts();
   const { t, day, instant } = useText();
   const today = bangkokDay(useNow());
@@ -37,6 +38,7 @@ export function DateInput({ label, withTime = false, optional, value, onChange }
         <PickerButton
           label={label}
           icon="calendar-outline"
+          error={error}
           shown={value && (withTime ? instant : day)(value)}
           onPress={() => setOpen(true)}
         />
@@ -74,7 +76,7 @@ export function DateField<Values extends FieldValues>({
   }
   return (
     <Field label={dating.label} hint={hint} error={fieldState.error}>
-      <DateInput {...dating} value={field.value} onChange={onChange} />
+      <DateInput {...dating} value={field.value} error={fieldState.invalid} onChange={onChange} />
     </Field>
   );
 }

@@ -11,15 +11,16 @@ interface Props {
   label: string;
   shown: string | null | undefined;
   icon?: IconName;
+  error?: boolean;
   onPress: () => void;
 }
 
 /** Looks like an input, and opens a picker. */
-export function PickerButton({ label, shown, icon = 'chevron-down', onPress }: Props): ReactNode {
+export function PickerButton({ label, shown, icon = 'chevron-down', error, onPress }: Props): ReactNode {
   const styles = useStyles();
   const text = useText().t('common.choose');
   return (
-    <Tap aria-label={`${label}: ${shown ?? text}`} onPress={onPress} style={styles.button}>
+    <Tap aria-label={`${label}: ${shown ?? text}`} onPress={onPress} style={[styles.button, error && styles.wrong]}>
       <Text grow muted={!shown}>
         {shown ?? text}
       </Text>
@@ -28,7 +29,8 @@ export function PickerButton({ label, shown, icon = 'chevron-down', onPress }: P
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, tones }) => ({
+  wrong: { borderColor: tones.danger.text, boxShadow: `inset 0 0 0 1px ${tones.danger.text}` },
   button: {
     minHeight: size.button,
     flexDirection: 'row',

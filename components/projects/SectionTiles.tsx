@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { kindIcons } from '@/constants/looks';
 import { space } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
@@ -12,14 +12,19 @@ import { Text } from '../common/Text';
 export const sections = ['update', 'stage', 'photo', 'document', 'appointment', 'issue'] as const;
 export type ProjectSection = (typeof sections)[number];
 
+/** The window width that three labels need at the usual text size. */
+const THREE_LABELS = 340;
+
 export function SectionTiles({ projectId }: { projectId: string }): ReactNode {
   const { t } = useText();
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = width / fontScale < THREE_LABELS ? '50%' : '33%';
   return (
     <Card style={styles.grid}>
       {sections.map((section) => (
         <Tap
           key={section}
-          style={styles.tile}
+          style={[styles.tile, { minWidth }]}
           onPress={() => router.push(`/projects/${projectId}/sections?tab=${section}`)}
         >
           <IconTile icon={kindIcons[section]} size={44} />
@@ -34,5 +39,5 @@ export function SectionTiles({ projectId }: { projectId: string }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: space.s },
-  tile: { flexGrow: 1, minWidth: '33%', alignItems: 'center', gap: space.xs, paddingVertical: space.s },
+  tile: { flexGrow: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.s },
 });

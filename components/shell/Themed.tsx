@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 import { paperTheme } from '@/constants/paperTheme';
 import { themedStyles, useTheme } from '@/constants/styles';
-import { fonts, fontSizes, lineHeightOf, size, space } from '@/constants/theme';
+import { dark, fonts, fontSizes, light, lineHeightOf, size, space } from '@/constants/theme';
 
 /** Gives the theme to the libraries that draw parts of the app. */
 export function Themed({ children }: { children: ReactNode }): ReactNode {
@@ -22,6 +22,8 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
           <StatusBar style="auto" />
           {children}
           <Toaster
+            theme={theme.dark ? 'light' : 'dark'}
+            visibleToasts={2}
             position="top-center"
             // Below the header and its tabs, so that they stay in reach.
             offset={top + size.header + size.button + space.xs}
@@ -30,6 +32,7 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
               style: styles.toast,
               titleStyle: styles.title,
               descriptionStyle: styles.text,
+              actionButtonStyle: styles.action,
               actionButtonTextStyle: styles.title,
             }}
           />
@@ -41,9 +44,14 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
 
 const small = { fontSize: fontSizes.small, lineHeight: lineHeightOf(fontSizes.small), fontWeight: 'normal' } as const;
 
-const useStyles = themedStyles(({ colors }) => ({
-  toasts: { maxWidth: size.form, alignSelf: 'center' },
-  toast: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
-  title: { ...small, fontFamily: fonts.bold, color: colors.heading },
-  text: { ...small, fontFamily: fonts.regular, color: colors.body },
-}));
+// A toast takes the other theme's colours, so that it stands out from the cards beneath it.
+const useStyles = themedStyles((theme) => {
+  const { colors, tones } = theme.dark ? light : dark;
+  return {
+    action: { backgroundColor: tones.primary.tint, borderWidth: 0 },
+    toasts: { maxWidth: size.form, alignSelf: 'center' },
+    toast: { backgroundColor: colors.card },
+    title: { ...small, fontFamily: fonts.bold, color: colors.heading },
+    text: { ...small, fontFamily: fonts.regular, color: colors.body },
+  };
+});

@@ -56,6 +56,7 @@ async function homeowner({ open, owner, house }, see) {
   const { id: current, replacesId } = documents.find((document) => document.replacesId);
   await visit('document', `/documents/${current}`);
   await page.goto(`/documents/${replacesId}`);
+  await page.getByText(t('documents.replaced')).waitFor();
   await tap(t('common.open'));
   await here('document-replaced');
   await visit('album', `${house.path}/album?category=structure`);

@@ -21,7 +21,7 @@ export const documents = {
     damaged: 'The download was damaged. Try again',
     refused: 'Could not download. Try again, or ask the team',
   },
-  willDownload: 'No connection. It will download when you are back online',
+  willDownload: 'Cannot download just now. It will download by itself when it can',
   cancelDownload: 'Cancel download',
   removeFile: 'Remove from this device',
   share: 'Share',
