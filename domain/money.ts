@@ -16,9 +16,9 @@ export function subtractMoney(from: Money, amount: Money): Money {
   return fromSatang(toSatang(from) - toSatang(amount));
 }
 
-/** Each weight's share of the total. Rounding the running sum makes weights of 100 add up to the satang. */
-export function amountsFromWeights(total: Money, weights: number[]): Money[] {
+/** Each weight's share of the total. Rounding the running sum makes weights that reach `whole` add up to the satang. */
+export function amountsFromWeights(total: Money, weights: number[], whole = 100): Money[] {
   const upTo = (count: number): bigint =>
-    (toSatang(total) * BigInt(weights.slice(0, count).reduce((sum, weight) => sum + weight, 0))) / 100n;
+    (toSatang(total) * BigInt(weights.slice(0, count).reduce((sum, weight) => sum + weight, 0))) / BigInt(whole);
   return weights.map((_, index) => fromSatang(upTo(index + 1) - upTo(index)));
 }

@@ -18,6 +18,10 @@ const sameChecklist = (stage: Stage, plan: StagePlan): boolean =>
 const sameTerms = (stage: Stage, plan: StagePlan): boolean =>
   stage.title === plan.title && stage.amount === plan.amount && sameChecklist(stage, plan);
 
+/** All that an acceptance certificate states, the stage's number included. */
+const asAccepted = (stage: Stage, plan: StagePlan, order: number): boolean =>
+  sameTerms(stage, plan) && stage.weightPercent === plan.weightPercent && stage.order === order;
+
 export function whyNotReplan(
   project: Pick<Project, 'status'>,
   stages: Stage[],
@@ -31,7 +35,7 @@ export function whyNotReplan(
     const plan = plans.find(({ id }) => id === stage.id);
     if (!plan) {
       if (stage.status !== 'pending') return problem('stage_not_deletable', { title: stage.title });
-    } else if (stage.status === 'accepted' && !(sameTerms(stage, plan) && stage.weightPercent === plan.weightPercent)) {
+    } else if (stage.status === 'accepted' && !asAccepted(stage, plan, plans.indexOf(plan) + 1)) {
       return problem('stage_frozen', { title: stage.title });
     } else if (isChecklistLocked(stage) && !sameChecklist(stage, plan)) {
       return problem('checklist_locked');

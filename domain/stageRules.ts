@@ -36,10 +36,11 @@ export function whyNotTick(
   stage: Stage,
   itemId: string,
   tick: TickInput,
-): Problem<'not_found' | 'checklist_locked' | 'too_many'> | null {
+): Problem<'not_found' | 'checklist_locked' | 'stage_not_started' | 'too_many'> | null {
   const item = stage.checklist.find(({ id }) => id === itemId);
   if (!item) return problem('not_found');
   if (isChecklistLocked(stage)) return problem('checklist_locked');
+  if (stage.status === 'pending') return problem('stage_not_started');
   const photos = new Set([...item.photoIds, ...tick.photoIds]).size;
   return photos > limits.issuePhotos ? problem('too_many', { max: limits.issuePhotos }) : null;
 }

@@ -8,6 +8,8 @@ import type { Stage } from './stages';
 export const waitingItem = target.extend({
   projectId: id,
   projectName: z.string(),
+  plotLabel: z.string(),
+  onHold: z.boolean(),
   title: z.string(),
   waitsOn: z.enum(['customer', 'team']),
   waitsFor: z.enum(['inspection', 'rework', 'answer', 'fix', 'closing']),
@@ -30,16 +32,17 @@ export const issueWaits: Partial<Record<Issue['status'], Wait>> = {
 };
 
 /** What waits on whom across these projects, the longest wait first. */
-export function waitingItems(
-  projects: Pick<Project, 'id' | 'name'>[],
-  stages: Stage[],
-  issues: Issue[],
-): WaitingItem[] {
-  const names = new Map(projects.map((project) => [project.id, project.name]));
+export function waitingItems(projects: Project[], stages: Stage[], issues: Issue[]): WaitingItem[] {
+  const houses = new Map(
+    projects.map(({ name, plotLabel, status, ...project }) => [
+      project.id,
+      { projectName: name, plotLabel, onHold: status === 'on_hold' },
+    ]),
+  );
   const item = (kind: 'stage' | 'issue', record: Stage | Issue, wait?: Wait, since?: string): WaitingItem[] => {
     const { id: targetId, projectId, title } = record;
-    const projectName = names.get(projectId);
-    return wait && since && projectName ? [{ kind, targetId, projectId, projectName, title, ...wait, since }] : [];
+    const house = houses.get(projectId);
+    return wait && since && house ? [{ kind, targetId, projectId, ...house, title, ...wait, since }] : [];
   };
   return [
     ...stages.flatMap((stage) => {

@@ -2,8 +2,10 @@ import { useEffect } from 'react';
 import { toast } from 'sonner-native';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import type { ProblemCode } from '@/locales/problems';
+import { getRecord } from '@/services/cache/records';
 import type { Command } from '@/services/outbox/commands';
 import { isUnsent, type OutboxItem, type OutboxRefusal } from '@/services/outbox/outbox';
+import { dotted } from '@/utils/lists';
 import { useAttempt } from './useFailure';
 import { useStore, useStorePart } from './useStore';
 import { useOnline } from './useSync';
@@ -41,14 +43,22 @@ export function usePendingText(id: string): string {
 
 /** Shows the server's message when it refuses a queued write. */
 export function useRefusalToasts(): void {
-  const { refused } = useWorkspace().sender;
+  const {
+    db,
+    sender: { refused },
+  } = useWorkspace();
   const wording = useText();
   useEffect(
     () =>
-      refused.subscribe(() => {
+      refused.subscribe(async () => {
         const refusal = refused.get();
-        if (refusal) toast.error(refusalText(refusal, wording));
+        if (!refusal) return;
+        const { type, projectId = '' } = refusal.command;
+        const house = await getRecord(db, 'project', projectId).catch(() => null);
+        toast.error(refusalText(refusal, wording), {
+          description: dotted(wording.t(`outbox.command.${type}`), house?.name),
+        });
       }),
-    [refused, wording],
+    [db, refused, wording],
   );
 }

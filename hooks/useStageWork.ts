@@ -38,11 +38,15 @@ interface EvidenceValues {
   category: PhotoCategory;
 }
 
-export function useEvidenceForm({ id: targetId, projectId }: Stage, itemId: string): DraftForm<EvidenceValues> {
+export function useEvidenceForm(
+  { id: targetId, projectId }: Stage,
+  itemId: string,
+  likely: PhotoCategory,
+): DraftForm<EvidenceValues> {
   return useQueuedForm<EvidenceValues, TickInput>({
     draftKey: `evidence:${itemId}`,
     schema: tickInput,
-    initial: { done: true, photos: [], category: 'other' },
+    initial: { done: true, photos: [], category: likely },
     toInput: withPhotoIds,
     commands: (body, { photos, category }) => [
       { type: 'tickItem', projectId, targetId, itemId, body, photos, photoCategory: category },

@@ -21,6 +21,20 @@ export function useRefresh(): { refreshing: boolean; onRefresh: () => void } {
   return { refreshing, onRefresh };
 }
 
+/** Asks again for what admins' screens show, each time a sync ends: on news, on reconnecting, and every 15 seconds. */
+export function useFreshServerReadings(): void {
+  const { kept } = useWorkspace();
+  const client = useQueryClient();
+  useEffect(() => {
+    let seen = kept.get('syncedAt');
+    return kept.values.subscribe(() => {
+      if (seen !== kept.get('syncedAt'))
+        void client.invalidateQueries({ queryKey: [SERVER] }, { cancelRefetch: false });
+      seen = kept.get('syncedAt');
+    });
+  }, [client, kept]);
+}
+
 /** An admin's device holds a project only once they have opened it, or something in it. */
 export function useHeldProject(projectId: string | undefined): void {
   const { sync } = useWorkspace();

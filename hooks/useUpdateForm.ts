@@ -4,9 +4,8 @@ import { newUpdate, type NewUpdate } from '@/domain/updates';
 import type { DraftForm } from './forms/useDraftForm';
 import type { QueuedPhoto } from './forms/usePhotoPicker';
 import { useQueuedForm, withPhotoIds } from './forms/useQueuedForm';
+import { useLikelyCategory } from './useLikelyCategory';
 import { useRecords } from './useRecords';
-
-const RECENT_PHOTOS = 30;
 
 export interface Filing {
   stageId: string | null;
@@ -15,15 +14,12 @@ export interface Filing {
 
 type UpdateValues = Filing & { text: string; photos: QueuedPhoto[] };
 
-/** Where a new update most likely belongs: the stage being built, and the category of the last update's photos. */
+/** Where a new update most likely belongs: the stage being built, and its kind of work. */
 export function useLikelyFiling({ id: projectId, currentStage }: Project): Filing | undefined {
   const running = useRecords('stage', { projectId, category: 'in_progress' });
-  const photos = useRecords('photo', { projectId, limit: RECENT_PHOTOS });
-  if (!running || !photos) return undefined;
-  return {
-    stageId: (running.at(0) ?? currentStage)?.id ?? null,
-    category: photos.find((photo) => photo.sourceType === 'update')?.category ?? 'other',
-  };
+  const stage = running?.at(0) ?? currentStage;
+  const category = useLikelyCategory(projectId, stage);
+  return running && category && { stageId: stage?.id ?? null, category };
 }
 
 export function useUpdateForm(projectId: string, filing: Filing): DraftForm<UpdateValues> {

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
 import { useRefusalToasts } from '@/hooks/useOutbox';
+import { useFreshServerReadings } from '@/hooks/useSync';
 import { useMay } from '@/hooks/useUser';
 
 /** A record opened by a link has the tabs behind it. */
@@ -9,6 +10,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 function Screens(): ReactNode {
   useRefusalToasts();
+  useFreshServerReadings();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -16,13 +16,22 @@ import type { Pane } from './panes';
 const tabs = ['projects', 'people', 'surveys'] as const;
 const directories = { projects: ProjectDirectory, people: PeopleDirectory, surveys: SurveyDirectory };
 
+interface Place {
+  shown?: Pane;
+  query?: string;
+}
+
 /** A list, and what is chosen in it: side by side on a tablet, and one after the other on a phone. */
 export function AdminTab(): ReactNode {
   const styles = useStyles();
   const { t } = useText();
   const twoPanes = useTwoPanes();
   const [tab, setTab] = useState<(typeof tabs)[number]>('projects');
-  const [shown, setShown] = useState<Pane>();
+  // Each tab keeps its own search and pane.
+  const [places, setPlaces] = useState<Partial<Record<typeof tab, Place>>>({});
+  const { shown, query = '' } = places[tab] ?? {};
+  const go = (place: Place): void => setPlaces((all) => ({ ...all, [tab]: { ...all[tab], ...place } }));
+  const setShown = (pane?: Pane): void => go({ shown: pane });
   const Directory = directories[tab];
   const list = (
     <Screen title={t('common.tab.admin')}>
@@ -33,6 +42,8 @@ export function AdminTab(): ReactNode {
         onChange={setTab}
       />
       <Directory
+        query={query}
+        setQuery={(typed) => go({ query: typed })}
         shown={twoPanes ? shown : undefined}
         show={twoPanes ? setShown : (pane) => router.push({ pathname: '/manage', params: { ...pane } })}
       />

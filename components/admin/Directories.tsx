@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { projectLooks, surveyLooks } from '@/constants/looks';
 import { wordingIn } from '@/domain/surveyRules';
 import { surveyTemplate } from '@/domain/surveys';
@@ -18,11 +18,10 @@ import { Pill } from '../common/Pill';
 import { EmptyState, NoMatches } from '../common/States';
 import { SearchBox } from '../form/Input';
 import { DirectoryRow } from './DirectoryRow';
-import type { DirectoryProps } from './panes';
+import type { DirectoryProps, Searching } from './panes';
 
-export function ProjectDirectory(props: DirectoryProps): ReactNode {
+export function ProjectDirectory({ query, setQuery, ...props }: DirectoryProps & Searching): ReactNode {
   const { t } = useText();
-  const [query, setQuery] = useState('');
   return (
     <List
       {...useAllProjects(query)}
@@ -52,9 +51,8 @@ export function ProjectDirectory(props: DirectoryProps): ReactNode {
   );
 }
 
-export function PeopleDirectory(props: DirectoryProps): ReactNode {
+export function PeopleDirectory({ query, setQuery, ...props }: DirectoryProps & Searching): ReactNode {
   const { t } = useText();
-  const [query, setQuery] = useState('');
   return (
     <List
       {...usePeople(query)}

@@ -36,6 +36,7 @@ export function IssuedPasswordSheet({
     <Sheet
       title={user.displayName}
       onClose={onClose}
+      insistent
       closeLabel={t('common.done')}
       confirm={{
         icon: copied ? 'checkmark' : 'copy-outline',

@@ -22,7 +22,7 @@ interface Props<Item> {
 export function PickerSheet<Item>({ title, search, reading, row, onClose, children }: Props<Item>): ReactNode {
   const { t } = useText();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet tall title={title} onClose={onClose}>
       <SearchBox {...search} />
       {children}
       <Loaded from={{ ...reading, data: reading.items }}>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { projectStatus, type Project } from '@/domain/projects';
 import type { Stage } from '@/domain/stages';
 import { useProjectForm, useServerProject } from '@/hooks/admin/useProjectAdmin';
@@ -23,8 +24,14 @@ const parts = ['members', 'details', 'stages'] as const;
 function Details({ project }: { project: Project }): ReactNode {
   const { t } = useText();
   const form = useProjectForm(project);
+  const handingOver =
+    useWatch({ control: form.control, name: 'status' }) === 'handed_over' && project.status !== 'handed_over';
   return (
-    <FormPage form={form} submit={{ label: t('common.save') }}>
+    <FormPage
+      form={form}
+      submit={{ label: t(handingOver ? 'admin.handOver' : 'common.save') }}
+      askFirst={handingOver ? { question: project.name, consequence: t('admin.handOverConsequence') } : undefined}
+    >
       <ChoiceField
         form={form}
         name="status"
@@ -41,7 +48,7 @@ function ScheduleForm({ project, stages }: { project: Project; stages: Stage[] }
   const form = useScheduleForm(project, stages);
   return (
     <FormPage form={form} submit={{ label: t('common.save') }} summary={<ScheduleTotals form={form} />}>
-      <ScheduleFields form={form} />
+      <ScheduleFields form={form} handedOver={project.status === 'handed_over'} />
       <SaveAsTemplate projectId={project.id} />
     </FormPage>
   );

@@ -73,9 +73,12 @@ function StageCard({ form, status, ...placed }: Props & Placed & { status: Stage
   );
 }
 
-export function ScheduleFields({ form }: Props): ReactNode {
+export function ScheduleFields({ form, handedOver }: Props & { handedOver?: boolean }): ReactNode {
   const { t } = useText();
   const { fields, append, move, remove, replace } = useFieldArray({ control: form.control, name: 'stages' });
+  const accepted = fields.flatMap(({ status }, index) => (status === 'accepted' ? index : []));
+  const removable = (index: number): boolean =>
+    fields[index].status === 'pending' && fields.length > 1 && accepted.every((place) => place < index);
   return (
     <>
       <Button
@@ -92,10 +95,11 @@ export function ScheduleFields({ form }: Props): ReactNode {
           index={index}
           count={fields.length}
           onMove={(to) => move(index, to)}
-          onRemove={status === 'pending' && fields.length > 1 ? () => remove(index) : undefined}
+          fixed={accepted}
+          onRemove={removable(index) ? () => remove(index) : undefined}
         />
       ))}
-      {fields.length < limits.stages && (
+      {fields.length < limits.stages && !handedOver && (
         <Button kind="soft" icon="add" label={t('admin.addStage')} onPress={() => append(blankStage)} />
       )}
     </>
@@ -107,6 +111,7 @@ export function ScheduleTotals({ form }: Props): ReactNode {
   const { t } = useText();
   const [contractTotal, stages] = useWatch({ control: form.control, name: ['contractTotal', 'stages'] });
   const { weight, amount, excess } = scheduleTotals({ contractTotal, stages });
+  const fit = excess === '0.00' ? 'success' : 'waiting';
   const gap = { amount: formatBaht(excess.replace('-', '')) };
   return (
     <Column gap="none" aria-live="polite">
@@ -114,7 +119,7 @@ export function ScheduleTotals({ form }: Props): ReactNode {
         <Text size="small" muted grow>
           {t('admin.total')}
         </Text>
-        <Text bold tone={weight === 100 ? 'success' : 'danger'}>{`${weight}% · ${formatBaht(amount)}`}</Text>
+        <Text bold tone={weight === 100 ? fit : 'danger'}>{`${weight}% · ${formatBaht(amount)}`}</Text>
       </Row>
       {weight !== 100 && (
         <Text size="caption" tone="danger">

@@ -14,3 +14,8 @@ export interface DirectoryProps {
   shown?: Pane;
   show: (pane: Pane) => void;
 }
+
+export interface Searching {
+  query: string;
+  setQuery: (query: string) => void;
+}

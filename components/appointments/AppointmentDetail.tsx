@@ -38,7 +38,11 @@ function Actions({ appointment }: { appointment: Appointment }): ReactNode {
   const final = { grow: 1, small: true, kind: 'soft', consequence: t('appointments.finalHint') } as const;
   return (
     <>
-      <Button icon="calendar-outline" label={t('appointments.proposeAgain')} onPress={reschedule} />
+      <Button
+        icon="calendar-outline"
+        label={t(status === 'reschedule_requested' ? 'appointments.agree' : 'appointments.proposeAgain')}
+        onPress={reschedule}
+      />
       <Row wrap>
         <ConfirmButton
           {...final}

@@ -36,11 +36,11 @@ export function Header({ title, subtitle, action }: HeaderProps): ReactNode {
       {frame === 'pushed' && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
       {frame === 'tab' && <Logo />}
       <Column grow gap="none">
-        <Text role="heading" size="heading" bold numberOfLines={1}>
+        <Text role="heading" size="heading" bold numberOfLines={1} ellipsizeMode="middle">
           {title}
         </Text>
         {subtitle ? (
-          <Text size="caption" muted numberOfLines={1}>
+          <Text size="caption" muted numberOfLines={1} ellipsizeMode="middle">
             {subtitle}
           </Text>
         ) : null}

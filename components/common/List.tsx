@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { capped } from '@/constants/styles';
 import { space } from '@/constants/theme';
@@ -16,6 +16,7 @@ interface Props<Item> {
   /** Items in a run with the same heading stand under it. */
   headingOf?: (item: Item) => string;
   header?: ReactNode;
+  columns?: number;
   empty: ReactElement;
   more?: () => void;
   failure?: string;
@@ -23,7 +24,8 @@ interface Props<Item> {
 }
 
 const idOf = (item: object): string => ('id' in item ? String(item.id) : '');
-const STAY_AT_TOP = { autoscrollToTopThreshold: 100 };
+/** Above this, new rows push the list down and show. Below it, the rows being read keep their place. */
+const NEAR_TOP = 200;
 
 function Nothing({
   items,
@@ -44,11 +46,13 @@ export function List<Item extends object>({
   row,
   headingOf,
   header,
+  columns,
   more,
   ...state
 }: Props<Item>): ReactNode {
   const { items = [] } = state;
   const refresh = useRefresh();
+  const [nearTop, setNearTop] = useState(true);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
     const heading = headingOf?.(item);
@@ -75,7 +79,9 @@ export function List<Item extends object>({
       onEndReached={more}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={STAY_AT_TOP}
+      numColumns={columns}
+      onScroll={({ nativeEvent }) => setNearTop(nativeEvent.contentOffset.y < NEAR_TOP)}
+      maintainVisibleContentPosition={{ disabled: nearTop }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header ? <Column style={styles.cell}>{header}</Column> : null}
       ListEmptyComponent={

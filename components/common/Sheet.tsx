@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { themedStyles } from '@/constants/styles';
+import { themedStyles, useTwoPanes } from '@/constants/styles';
 import { radius, size, space } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
 import { Button, IconButton, type ButtonProps } from './Button';
@@ -13,11 +13,16 @@ interface Props {
   onClose: () => void;
   closeLabel?: string;
   confirm?: ButtonProps;
+  /** A tap outside does not close it. */
+  insistent?: boolean;
+  /** Keeps its full height while its contents change. */
+  tall?: boolean;
   children?: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, closeLabel, confirm, children }: Props): ReactNode {
+/** A bottom sheet on a phone and a dialog on a tablet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, closeLabel, confirm, insistent, tall, children }: Props): ReactNode {
+  const dialog = useTwoPanes();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { t } = useText();
@@ -30,10 +35,10 @@ export function Sheet({ title, onClose, closeLabel, confirm, children }: Props):
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.sheet, { paddingBottom: bottom + space.l }]}>
-          <View style={styles.handle} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, dialog && styles.centred]}>
+        {!insistent && <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />}
+        <View style={[styles.sheet, tall && styles.tall, dialog ? styles.dialog : { paddingBottom: bottom + space.l }]}>
+          {!dialog && <View style={styles.handle} />}
           <Text role="heading" size="heading" bold style={styles.title}>
             {title}
           </Text>
@@ -108,6 +113,9 @@ const useStyles = themedStyles(({ colors, tones }) => ({
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.card,
   },
+  tall: { flex: 1 },
+  centred: { justifyContent: 'center' },
+  dialog: { paddingTop: space.l, borderRadius: radius.xl },
   handle: {
     alignSelf: 'center',
     width: 40,

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Look } from '@/constants/looks';
@@ -51,11 +51,12 @@ export function SyncBanner(): ReactNode {
   const { t } = useText();
   const online = useOnline();
   const unsent = useUnsent();
+  const alreadyThere = useRoute().name === 'unsent';
   const refused = unsent.filter(({ state }) => state === 'refused').length;
   return (
     <>
       {!online && <OfflineStrip waiting={unsent.length - refused} />}
-      {refused > 0 && (
+      {refused > 0 && !alreadyThere && (
         <Strip icon="alert-circle" tone="danger" text={t('outbox.refused', { count: refused })}>
           <Icon icon="chevron-forward" tone="danger" size={18} />
         </Strip>

@@ -46,7 +46,7 @@ export function UploadForm({ projectId, replaces }: { projectId: string; replace
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'documents' });
   const picker = useFilePicker(!replaces, (file, name) => {
     const { type = 'other', stageId = null } = replaces ?? form.getValues('documents').at(-1) ?? {};
-    append({ file, name, type, stageId }, { shouldFocus: false });
+    append({ file, name: replaces?.name ?? name, type, stageId }, { shouldFocus: false });
   });
   return (
     <FormPage

@@ -72,6 +72,7 @@ export function DateField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control: form.control, name });
   function onChange(value: string | null): void {
     field.onChange(value);
+    if (fieldState.invalid) void form.trigger(name);
     if (value) onPicked?.(value, field.value);
   }
   return (

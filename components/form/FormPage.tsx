@@ -48,13 +48,21 @@ export function DraftNotice<Values extends FieldValues>({
 interface Props<Values extends FieldValues> {
   form: AppForm<Values> | DraftForm<Values>;
   submit: Omit<ButtonProps, 'onPress'>;
+  askFirst?: { question: string; consequence: string };
   /** Stays in view above the button. */
   summary?: ReactNode;
   children: ReactNode;
 }
 
 /** A form's fields, with its button in reach below them. */
-export function FormPage<Values extends FieldValues>({ form, submit, summary, children }: Props<Values>): ReactNode {
+export function FormPage<Values extends FieldValues>({
+  form,
+  submit,
+  askFirst,
+  summary,
+  children,
+}: Props<Values>): ReactNode {
+  const button = { ...submit, busy: form.busy, onPress: form.submit };
   return (
     <>
       <Page>
@@ -64,7 +72,7 @@ export function FormPage<Values extends FieldValues>({ form, submit, summary, ch
       <Footer>
         {summary}
         <FormFailure form={form} />
-        <Button {...submit} busy={form.busy} onPress={form.submit} />
+        {askFirst ? <ConfirmButton {...button} {...askFirst} /> : <Button {...button} />}
       </Footer>
     </>
   );

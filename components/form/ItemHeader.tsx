@@ -9,31 +9,33 @@ export interface Placed {
   index: number;
   count: number;
   onMove?: (to: number) => void;
+  /** Places whose items must stay where they are. */
+  fixed?: number[];
   onRemove?: () => void;
 }
 
 /** The top of one card in a list that the user can reorder and shorten. */
-export function ItemHeader({ name, index, count, onMove, onRemove }: Placed & { name: string }): ReactNode {
+export function ItemHeader({ name, index, count, onMove, fixed = [], onRemove }: Placed & { name: string }): ReactNode {
   const { t } = useText();
   return (
     <Row gap="none">
       <Text role="heading" bold grow tone="primary">
         {name}
       </Text>
-      {onMove && (
+      {onMove && !fixed.includes(index) && (
         <>
           <IconButton
             kind="plain"
             icon="arrow-up"
             label={t('common.moveUp', { name })}
-            disabled={index === 0}
+            disabled={index === 0 || fixed.includes(index - 1)}
             onPress={() => onMove(index - 1)}
           />
           <IconButton
             kind="plain"
             icon="arrow-down"
             label={t('common.moveDown', { name })}
-            disabled={index === count - 1}
+            disabled={index === count - 1 || fixed.includes(index + 1)}
             onPress={() => onMove(index + 1)}
           />
         </>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { get, useController, type FieldValues } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
 import { useText } from '@/hooks/useText';
 import { Button, IconButton } from '../common/Button';
 import { Column, Row } from '../common/Layout';
@@ -30,6 +30,12 @@ export function LinesField<Values extends FieldValues>({
     fieldState: { error },
   } = useController({ control: form.control, name });
   const lines: string[] = field.value;
+  const faults: unknown[] = Array.isArray(error) ? error : [];
+  const [addedAt, setAddedAt] = useState<number>();
+  function add(): void {
+    setAddedAt(lines.length);
+    resize((all) => [...all, '']);
+  }
   function resize(change: (lines: string[]) => string[]): void {
     onResize?.(change);
     field.onChange(change(lines));
@@ -44,10 +50,11 @@ export function LinesField<Values extends FieldValues>({
                 label={`${label} ${index + 1}`}
                 value={line}
                 disabled={disabled}
-                error={Boolean(get(error, `${index}`))}
+                autoFocus={index === addedAt}
+                error={Boolean(faults[index])}
                 onChangeText={(text) => field.onChange(lines.map((each, at) => (at === index ? text : each)))}
               />
-              <FieldError error={get(error, `${index}`)} />
+              <FieldError error={faults[index]} />
             </Column>
             {adding && (
               <IconButton
@@ -61,7 +68,7 @@ export function LinesField<Values extends FieldValues>({
         ))}
         {adding && lines.length < adding.max && (
           <Row>
-            <Button small kind="soft" icon="add" label={adding.label} onPress={() => resize((all) => [...all, ''])} />
+            <Button small kind="soft" icon="add" label={adding.label} onPress={add} />
           </Row>
         )}
       </Column>

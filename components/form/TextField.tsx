@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { money } from '@/domain/fields';
+import { groupDigits } from '@/utils/amounts';
 import { Field, type FieldProps } from './Field';
 import { Input, type InputProps } from './Input';
 
@@ -36,6 +38,16 @@ export function TextField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control: form.control, name });
+  function onChangeText(typed: string): void {
+    onChange(typed);
+    if (fieldState.invalid) void form.trigger(name);
+  }
+  /** An amount is shown back as it was read. */
+  function onLeave(): void {
+    const amount = holds === 'money' && money.safeParse(value).data;
+    if (amount) onChange(groupDigits(amount));
+    onBlur();
+  }
   return (
     <Field label={input.label} hint={hint} error={fieldState.error}>
       <Input
@@ -45,8 +57,8 @@ export function TextField<Values extends FieldValues>({
         ref={ref}
         value={value}
         error={fieldState.invalid}
-        onChangeText={onChange}
-        onBlur={onBlur}
+        onChangeText={onChangeText}
+        onBlur={onLeave}
       />
     </Field>
   );

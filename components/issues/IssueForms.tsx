@@ -46,7 +46,7 @@ export function IssueMoveForm({ issue, to }: { issue: Issue; to: 'resolved' | 'o
         form={form}
         name="photos"
         max={limits.issuePhotos}
-        hint={to === 'resolved' ? t('issues.afterPhotoHint') : undefined}
+        hint={to === 'resolved' && issue.photoIds.length ? t('issues.afterPhotoHint') : undefined}
       />
     </FormPage>
   );

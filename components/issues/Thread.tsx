@@ -22,7 +22,7 @@ function ReplyForm({ issue }: { issue: Issue }): ReactNode {
     <>
       {closed && <Notice tone="neutral" icon="lock-closed" text={t('problems.issue_closed')} />}
       {/* A reply that came too late stays on show, so that its text can be copied. */}
-      {(!closed || form.restored) && (
+      {(!closed || form.restored || form.getValues('text') !== '') && (
         <Card>
           <TextField form={form} name="text" lines={2} label={t('issues.reply')} />
           <PhotoField form={form} name="photos" max={limits.issuePhotos} />

@@ -15,6 +15,7 @@ import { ConfirmButton } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { formOf, wordsOf } from './describe';
+import { Subject } from './Subject';
 
 const compact = { small: true, grow: 1, kind: 'soft' } as const;
 
@@ -23,6 +24,7 @@ export function UnsentCard({ item: { id, command, refusal, queuedAt } }: { item:
   const { t, instant } = wording;
   const { cancel, retry, discard } = useUnsentActions(id);
   const project = useRecord('project', command.projectId);
+  const removed = command.projectId && project === null && refusal?.code === 'not_found';
   const [draft] = useDraft(id);
   const [words, form] = [wordsOf(command), draft !== undefined && project && formOf(command, id)];
   return (
@@ -32,17 +34,18 @@ export function UnsentCard({ item: { id, command, refusal, queuedAt } }: { item:
         detail={dotted(project?.name, instant(queuedAt))}
         trailing={!refusal && <PendingTag of={{ pending: id }} />}
       />
+      <Subject command={command} />
       {words ? <Text selectable>{words}</Text> : null}
       <PhotoStrip still ids={command.photos?.map((photo) => photo.id) ?? []} />
       {refusal ? (
         <>
-          <Notice tone="danger" text={refusalText(refusal, wording)} />
+          <Notice tone="danger" text={removed ? t('outbox.notAMember') : refusalText(refusal, wording)} />
           <Row wrap>
             <ConfirmButton
               {...compact}
               tone="danger"
               label={t('common.discard')}
-              question={t('common.discardQuestion')}
+              question={t('outbox.discardQuestion')}
               consequence={t('common.discardHint')}
               onPress={discard}
             />

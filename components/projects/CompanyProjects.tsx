@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useTwoPanes } from '@/constants/styles';
 import { useAllProjects } from '@/hooks/admin/useProjectAdmin';
 import { useText } from '@/hooks/useText';
 import { Button } from '../common/Button';
@@ -20,6 +21,7 @@ export function CompanyProjects(): ReactNode {
   return (
     <List
       {...useAllProjects(query)}
+      columns={useTwoPanes() ? 2 : 1}
       header={<SearchBox label={t('admin.searchProjects')} value={query} onChange={setQuery} />}
       row={(project) => <ProjectCard project={project} />}
       empty={query ? <NoMatches /> : none}

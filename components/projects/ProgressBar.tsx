@@ -42,7 +42,7 @@ export function ProgressBar({ project: { id, progressPercent } }: { project: Pro
       </Row>
       <View style={styles.bar}>
         {/* An admin's device does not hold the stages of a project that they have not opened. */}
-        {!stages.length && <Meter share={progressPercent / 100} height={HEIGHT} />}
+        {!stages.length && <Meter tone="success" share={progressPercent / 100} height={HEIGHT} />}
         {stages.map((stage) => (
           <View key={stage.id} style={{ flex: stage.weightPercent, backgroundColor: colors.border }}>
             <View

@@ -32,7 +32,7 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
     <Card style={styles.card} onPress={() => router.push(`/projects/${id}`)}>
       <View style={styles.strip} />
       <Row top>
-        <Text size="heading" bold grow numberOfLines={2}>
+        <Text size="heading" bold grow>
           {name}
         </Text>
         <Pill {...projectLooks[status]} label={t(`projects.status.${status}`)} />

@@ -16,7 +16,7 @@ import { NoUpdates, UpdateCard } from '../updates/Feed';
 import { AddButton } from './AddButton';
 import { ProjectSummary } from './ProjectSummary';
 import { SectionTiles } from './SectionTiles';
-import { WaitingOnYou } from './WaitingOnYou';
+import { WaitingAppointment, WaitingStages } from './WaitingOnYou';
 
 const LATEST_UPDATES = 5;
 const SEARCHED_FOR_A_PHOTO = 20;
@@ -64,8 +64,9 @@ export function ProjectHome({ project }: { project: Project }): ReactNode {
       action={<AddButton projectId={projectId} section="update" />}
     >
       <Page>
-        <WaitingOnYou projectId={projectId} />
+        <WaitingStages projectId={projectId} />
         <SurveyBanners projectId={projectId} answered={false} />
+        <WaitingAppointment projectId={projectId} />
         <ProjectSummary project={project} photoId={updates?.flatMap((update) => update.photoIds).at(0)} />
         <SectionTiles projectId={projectId} />
         <OpenIssues projectId={projectId} />

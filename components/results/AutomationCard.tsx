@@ -26,26 +26,30 @@ export function AutomationCard({ template }: { template: SurveyTemplate }): Reac
         title={t('results.automatic')}
         detail={t('results.automaticHint', { days: limits.automaticSurveyDays })}
       />
-      <Field label={t('results.afterStages')}>
-        <Row wrap role="group" aria-label={t('results.afterStages')}>
-          {numbers.map((number) => (
-            <Chip
-              key={number}
-              label={String(number)}
-              checked={rule.afterStages.includes(number)}
-              onPress={() => setRule({ ...rule, afterStages: toggled(rule.afterStages, number) })}
-            />
-          ))}
-          {numbers.length < limits.stages && (
-            <Button small kind="plain" label={t('results.moreStages')} onPress={() => setOffered(limits.stages)} />
-          )}
-        </Row>
-      </Field>
-      <SwitchRow
-        title={t('results.onHandover')}
-        value={rule.onHandover}
-        onChange={(onHandover) => setRule({ ...rule, onHandover })}
-      />
+      {(template === 'after_stage' || rule.afterStages.length > 0) && (
+        <Field label={t('results.afterStages')}>
+          <Row wrap role="group" aria-label={t('results.afterStages')}>
+            {numbers.map((number) => (
+              <Chip
+                key={number}
+                label={String(number)}
+                checked={rule.afterStages.includes(number)}
+                onPress={() => setRule({ ...rule, afterStages: toggled(rule.afterStages, number) })}
+              />
+            ))}
+            {numbers.length < limits.stages && (
+              <Button small kind="plain" label={t('results.moreStages')} onPress={() => setOffered(limits.stages)} />
+            )}
+          </Row>
+        </Field>
+      )}
+      {(template === 'handover' || rule.onHandover) && (
+        <SwitchRow
+          title={t('results.onHandover')}
+          value={rule.onHandover}
+          onChange={(onHandover) => setRule({ ...rule, onHandover })}
+        />
+      )}
     </Card>
   );
 }

@@ -85,7 +85,7 @@ export function QuestionFigures({
             large
             figures={[
               { tone: 'primary', label: t('results.mean'), value: mean.toFixed(2) },
-              { tone: 'success', label: t('results.satisfied'), value: formatShare(satisfiedShare) },
+              { tone: 'primary', label: t('results.satisfied'), value: formatShare(satisfiedShare) },
             ]}
           />
           {[...RATINGS].reverse().map((rating) => (

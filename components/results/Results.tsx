@@ -56,7 +56,7 @@ export function Results({ scope, survey }: { scope: ResultsScope; survey: Survey
         large
         figures={[
           { tone: 'primary', label: t('results.responded'), value: `${responded} / ${invited}` },
-          { tone: 'success', label: t('results.rate'), value: formatShare(responded / invited) },
+          { tone: 'primary', label: t('results.rate'), value: formatShare(responded / invited) },
           ...(scope.filter
             ? [{ tone: 'waiting' as const, label: t('results.surveys'), value: String(results.surveys) }]
             : []),

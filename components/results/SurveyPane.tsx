@@ -32,6 +32,7 @@ function Overview({ survey, show }: Props): ReactNode {
   const unopened = phase === 'draft' || phase === 'scheduled';
   const { open, close, remind, remove } = useSurveyActions(id, () => show());
   const unhappy = useFollowUps(false).items?.some(({ surveyId }) => surveyId === id);
+  const audience = `${t('builder.audience')}: ${survey.projectName ?? t('builder.everyCustomer')}`;
   const times = (['opensAt', 'closesAt', 'remindedAt'] as const).flatMap((name) => {
     const at = survey[name];
     return at ? `${t(`builder.${name}`)}: ${instant(at)}` : [];
@@ -55,7 +56,7 @@ function Overview({ survey, show }: Props): ReactNode {
           {title}
         </Text>
         <Text size="small" muted>
-          {[`${t('builder.audience')}: ${survey.projectName ?? t('builder.everyCustomer')}`, ...times].join('\n')}
+          {[audience, ...times].join('\n')}
         </Text>
         <Row wrap>
           {unopened && (
@@ -97,7 +98,7 @@ function Overview({ survey, show }: Props): ReactNode {
             icon="send"
             label={t('builder.publish')}
             question={title}
-            consequence={t('builder.publishConsequence')}
+            consequence={`${audience}\n${t('builder.publishConsequence')}`}
             onPress={open}
           />
         )}

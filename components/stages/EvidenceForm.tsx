@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { limits } from '@/domain/limits';
+import type { PhotoCategory } from '@/domain/photos';
 import type { Stage } from '@/domain/stages';
+import { useLikelyCategory } from '@/hooks/useLikelyCategory';
 import { useEvidenceForm } from '@/hooks/useStageWork';
 import { useText } from '@/hooks/useText';
 import { Card } from '../common/Card';
@@ -11,9 +13,14 @@ import { PhotoField } from '../form/PhotoField';
 import { CategoryField } from '../photos/CategoryField';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
-export function EvidenceForm({ stage, itemId }: { stage: Stage; itemId: string }): ReactNode {
+interface Props {
+  stage: Stage;
+  itemId: string;
+}
+
+function Fields({ stage, itemId, likely }: Props & { likely: PhotoCategory }): ReactNode {
   const { t, stageName } = useText();
-  const form = useEvidenceForm(stage, itemId);
+  const form = useEvidenceForm(stage, itemId, likely);
   const { text = t('common.gone'), photoIds = [] } = stage.checklist.find(({ id }) => id === itemId) ?? {};
   return (
     <FormPage form={form} submit={{ label: t('common.save') }}>
@@ -31,4 +38,9 @@ export function EvidenceForm({ stage, itemId }: { stage: Stage; itemId: string }
       <SwitchField form={form} name="done" label={t('stages.itemDone')} />
     </FormPage>
   );
+}
+
+export function EvidenceForm({ stage, itemId }: Props): ReactNode {
+  const likely = useLikelyCategory(stage.projectId, stage);
+  return likely && <Fields stage={stage} itemId={itemId} likely={likely} />;
 }

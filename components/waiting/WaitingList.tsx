@@ -1,21 +1,25 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
-import { kindIcons } from '@/constants/looks';
+import { useState, type ReactNode } from 'react';
+import { kindIcons, projectLooks } from '@/constants/looks';
 import { bangkokDay, daysBetween } from '@/domain/calendar';
 import type { WaitingItem } from '@/domain/waiting';
 import { useNow } from '@/hooks/useNow';
 import type { ListReading } from '@/hooks/useServer';
 import { useText } from '@/hooks/useText';
 import { pathTo } from '@/utils/links';
+import { dotted } from '@/utils/lists';
 import { Card } from '../common/Card';
+import { optionsOf } from '../common/Chips';
 import { IconTile } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { List } from '../common/List';
 import { Pill } from '../common/Pill';
 import { EmptyState } from '../common/States';
+import { UnderlinedTabs } from '../common/Tabs';
 import { Text } from '../common/Text';
 
 const OVERDUE_DAYS = 7;
+const sides = ['team', 'customer'] as const;
 
 function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
   const { t } = useText();
@@ -28,8 +32,8 @@ function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
           <Text bold numberOfLines={2}>
             {item.title}
           </Text>
-          <Text size="small" muted numberOfLines={1}>
-            {item.projectName}
+          <Text size="small" muted>
+            {dotted(item.projectName, item.plotLabel)}
           </Text>
           <Row wrap gap="xs">
             <Pill tone="primary" label={t(`waiting.for.${item.waitsFor}`)} />
@@ -38,6 +42,7 @@ function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
               tone={days >= OVERDUE_DAYS ? 'danger' : 'neutral'}
               label={days > 0 ? t('waiting.days', { count: days }) : t('waiting.today')}
             />
+            {item.onHold && <Pill {...projectLooks.on_hold} label={t('projects.status.on_hold')} />}
           </Row>
         </Column>
       </Row>
@@ -48,22 +53,27 @@ function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
 export function WaitingList({ items, ...reading }: Partial<ListReading<WaitingItem>>): ReactNode {
   const { t } = useText();
   const on = (side: WaitingItem['waitsOn']): WaitingItem[] => items?.filter(({ waitsOn }) => waitsOn === side) ?? [];
-  const sides = { team: on('team'), customer: on('customer') };
+  const [side, setSide] = useState<WaitingItem['waitsOn']>('team');
+  const options = optionsOf(sides, (each) => `${t(`waiting.on.${each}`)} (${on(each).length})`);
   return (
-    <List
-      {...reading}
-      items={items && [...sides.team, ...sides.customer]}
-      keyOf={({ targetId }) => targetId}
-      headingOf={({ waitsOn }) => `${t(`waiting.on.${waitsOn}`)} (${sides[waitsOn].length})`}
-      row={(item) => <WaitingCard item={item} />}
-      empty={
-        <EmptyState
-          icon="checkmark-done-outline"
-          tone="success"
-          title={t('waiting.empty')}
-          hint={t('waiting.emptyHint')}
-        />
-      }
-    />
+    <>
+      <UnderlinedTabs label={t('common.tab.waiting')} options={options} value={side} onChange={setSide} />
+      <List
+        key={side}
+        {...reading}
+        items={items && on(side)}
+        keyOf={({ targetId }) => targetId}
+
+        row={(item) => <WaitingCard item={item} />}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="success"
+            title={t('waiting.empty')}
+            hint={t('waiting.emptyHint')}
+          />
+        }
+      />
+    </>
   );
 }

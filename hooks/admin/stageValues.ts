@@ -1,5 +1,6 @@
 import { money, percent } from '@/domain/fields';
 import { amountsFromWeights, subtractMoney, sumMoney, type Money } from '@/domain/money';
+import { isChecklistLocked } from '@/domain/stageRules';
 import type { Stage } from '@/domain/stages';
 import type { StageTemplate } from '@/domain/stageTemplates';
 import { groupDigits } from '@/utils/amounts';
@@ -41,21 +42,40 @@ export const fromStage = ({ id, title, status, plannedStartDate, plannedEndDate,
   checklist: stage.checklist.map(({ text }) => text),
 });
 
+/** The site moves on while an admin edits. What it has locked meanwhile goes back to how it is stored. */
+export function caughtUp(typed: StageValues, stored: Stage[]): StageValues {
+  const stage = stored.find(({ id }) => id === typed.stageId);
+  if (!stage) return typed;
+  const { status, checklist, title, amount, weightPercent } = fromStage(stage);
+  return {
+    ...typed,
+    status,
+    ...(isChecklistLocked(stage) && { checklist }),
+    ...(status === 'accepted' && { title, amount, weightPercent }),
+  };
+}
+
+const withoutBlankEnd = (lines: string[]): string[] => lines.slice(0, lines.findLastIndex((line) => line.trim()) + 1);
+
 export const withPlans = (values: ScheduleValues): object => ({
   ...values,
   stages: values.stages.map((stage) => ({
     ...stage,
     id: stage.stageId,
-    checklist: stage.checklist.map((text) => ({ text })),
+    checklist: withoutBlankEnd(stage.checklist).map((text) => ({ text })),
   })),
 });
 
 const weightOf = (stage: StageValues): number => percent.safeParse(stage.weightPercent).data ?? 0;
 export const amountOf = (typed: string): Money => money.safeParse(typed).data ?? '0.00';
 
-/** Gives each stage its weight's share of the contract. An accepted stage is frozen, and keeps its amount. */
+/** Accepted stages keep their amounts. The others share what is left of the contract, by weight. */
 export function withAmountsFromWeights({ contractTotal, stages }: ScheduleValues): StageValues[] {
-  const amounts = amountsFromWeights(amountOf(contractTotal), stages.map(weightOf));
+  const accepted = scheduleTotals({ contractTotal, stages: stages.filter(({ status }) => status === 'accepted') });
+  const left = subtractMoney(amountOf(contractTotal), accepted.amount);
+  if (accepted.weight >= 100 || left.startsWith('-')) return stages;
+  const weights = stages.map((stage) => (stage.status === 'accepted' ? 0 : weightOf(stage)));
+  const amounts = amountsFromWeights(left, weights, 100 - accepted.weight);
   return stages.map((stage, index) =>
     stage.status === 'accepted' ? stage : { ...stage, amount: groupDigits(amounts[index]) },
   );

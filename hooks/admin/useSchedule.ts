@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { toast } from 'sonner-native';
 import { z } from 'zod';
 import { limits } from '@/domain/limits';
@@ -10,7 +11,7 @@ import { useDraftForm, type DraftForm } from '../forms/useDraftForm';
 import { useAttempt } from '../useFailure';
 import { useServerList, useServerRecord, useServerWrite, type Reading } from '../useServer';
 import { useText } from '../useText';
-import { fromStage, withPlans, type ScheduleValues } from './stageValues';
+import { caughtUp, fromStage, withPlans, type ScheduleValues } from './stageValues';
 
 const stagePage = pageOf(stage);
 
@@ -21,7 +22,7 @@ export function useScheduleForm({ id, contractTotal }: Project, stages: Stage[])
   const write = useServerWrite();
   const { t } = useText();
   const valuesOf = (saved: Stage[]): ScheduleValues => ({ contractTotal, stages: saved.map(fromStage) });
-  return useDraftForm({
+  const form = useDraftForm({
     draftKey: `stages:${id}`,
     schema: stagesInput,
     initial: valuesOf(stages),
@@ -32,6 +33,16 @@ export function useScheduleForm({ id, contractTotal }: Project, stages: Stage[])
       return valuesOf(items);
     },
   });
+  const { getValues, reset } = form;
+  useEffect(() => {
+    const current = {
+      ...getValues(),
+      contractTotal,
+      stages: getValues().stages.map((typed) => caughtUp(typed, stages)),
+    };
+    if (JSON.stringify(current) !== JSON.stringify(getValues())) reset(current);
+  }, [contractTotal, stages, getValues, reset]);
+  return form;
 }
 
 export function useSavedTemplates(): { saved: StageTemplate[]; remove: (id: string) => void } {

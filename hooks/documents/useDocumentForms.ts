@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { z } from 'zod';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
 import { documentChange, type Document, type DocumentChange } from '@/domain/documents';
@@ -30,6 +31,8 @@ export function useUploadForm(projectId: string, replacesId?: string): DraftForm
         body: { ...details, replacesId },
         file: values.documents[index].file,
       })),
+    // The screen behind shows the revision that has just been replaced.
+    onQueued: replacesId ? () => router.dismissTo(`/projects/${projectId}/sections?tab=document`) : undefined,
   });
 }
 

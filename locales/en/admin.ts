@@ -6,7 +6,7 @@ export const admin = {
   },
   nothingChosen: 'Choose from the list',
   nothingChosenHint: 'Its details open here.',
-  searchProjects: 'Search name or plot',
+  searchProjects: 'Search house, plot or member',
   searchPeople: 'Search name or contact',
   searchForMore: 'Search to find the others',
   noProjects: 'No projects yet',
@@ -73,4 +73,6 @@ export const admin = {
     staff: 'Add site staff',
   },
   removeMemberConsequence: 'They lose access at once, and the project is removed from their devices.',
+  handOver: 'Hand over the house',
+  handOverConsequence: 'The homeowners see it as handed over, and get the handover survey if that is switched on.',
 };

@@ -38,4 +38,5 @@ export const appointments = {
   finalHint: 'The homeowner is told, and its reminders stop. This cannot be undone.',
   reminders: 'Appointment reminders',
   remindersBlocked: 'Notifications are off for Saoek, so it cannot remind you of appointments.',
+  agree: 'Agree, or propose another time',
 };

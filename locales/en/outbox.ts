@@ -31,4 +31,6 @@ export const outbox = {
     markRead: 'Notifications read',
     setPreferences: 'Settings',
   },
+  notAMember: 'You are no longer in this project. Ask an admin to add you, then send it again',
+  discardQuestion: 'Discard this item?',
 };

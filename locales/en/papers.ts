@@ -19,7 +19,7 @@ export const papers = {
   },
   export: {
     submittedAt: 'Submitted (Thai time)',
-    customer: 'Homeowner',
+    customer: 'Customer',
     project: 'Project',
     survey: 'Survey',
     followUp: 'Follow-up',

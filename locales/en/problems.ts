@@ -113,4 +113,5 @@ export const problems = {
   cancelled: 'You stopped this before it was sent',
   file_gone: 'A file is no longer on this device. Please attach it again',
   refused_on_the_way: 'This network blocked it. Try other Wi-Fi or mobile data',
+  stage_not_started: 'This stage has not started. Start it before ticking its items',
 };

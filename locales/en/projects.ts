@@ -17,6 +17,9 @@ export const projects = {
   lead: {
     ready_for_inspection: 'Ready for your inspection',
     rework: 'Defects to put right',
+    reworked: 'Defects resolved. Mark it ready again',
+    proposed: 'Please confirm this appointment',
+    reschedule_requested: 'The homeowner asks to reschedule',
   },
   nextAppointment: 'Next appointment',
   latestUpdates: 'Latest updates',

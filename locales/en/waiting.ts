@@ -3,8 +3,8 @@ export const waiting = {
   empty: 'Nothing is waiting',
   emptyHint: 'Inspections, rework and issues show here until they are dealt with.',
   on: {
-    team: 'Waiting on the team',
-    customer: 'Waiting on the homeowner',
+    team: 'On the team',
+    customer: 'On the homeowner',
   },
   for: {
     inspection: 'To inspect',

@@ -9,7 +9,7 @@ export const admin: Thai<typeof english> = {
   },
   nothingChosen: 'เลือกจากรายการ',
   nothingChosenHint: 'รายละเอียดจะแสดงที่นี่',
-  searchProjects: 'ค้นหาชื่อหรือแปลง',
+  searchProjects: 'ค้นหาชื่อบ้าน แปลง สมาชิก',
   searchPeople: 'ค้นหาชื่อ อีเมล เบอร์โทร',
   searchForMore: 'พิมพ์ค้นหาเพื่อดูรายการอื่น',
   noProjects: 'ยังไม่มีโครงการ',
@@ -75,4 +75,6 @@ export const admin: Thai<typeof english> = {
     staff: 'เพิ่มทีมหน้างาน',
   },
   removeMemberConsequence: 'ผู้ใช้จะหมดสิทธิ์ดูโครงการนี้ทันที และข้อมูลโครงการจะถูกลบออกจากเครื่อง',
+  handOver: 'ส่งมอบบ้าน',
+  handOverConsequence: 'เจ้าของบ้านจะเห็นสถานะส่งมอบบ้านแล้ว และจะได้รับแบบประเมินหลังส่งมอบ หากเปิดส่งอัตโนมัติไว้',
 };

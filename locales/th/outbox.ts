@@ -31,4 +31,6 @@ export const outbox: Thai<typeof english> = {
     markRead: 'อ่านการแจ้งเตือน',
     setPreferences: 'การตั้งค่า',
   },
+  notAMember: 'คุณไม่ได้อยู่ในโครงการนี้แล้ว กรุณาแจ้งผู้ดูแลระบบให้เพิ่มชื่อคุณ แล้วส่งอีกครั้ง',
+  discardQuestion: 'ลบรายการนี้หรือไม่',
 };

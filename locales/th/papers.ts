@@ -22,7 +22,7 @@ export const papers: Thai<typeof english> = {
   },
   export: {
     submittedAt: 'ส่งเมื่อ (เวลาไทย)',
-    customer: 'เจ้าของบ้าน',
+    customer: 'ลูกค้า',
     project: 'โครงการ',
     survey: 'แบบประเมิน',
     followUp: 'การติดตาม',

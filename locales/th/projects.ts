@@ -20,12 +20,15 @@ export const projects: Thai<typeof english> = {
   lead: {
     ready_for_inspection: 'มีงานรอคุณตรวจรับ',
     rework: 'มีงานที่ต้องแก้ไข',
+    reworked: 'แก้ไขครบแล้ว แจ้งพร้อมตรวจรับอีกครั้ง',
+    proposed: 'มีนัดหมายรอคุณยืนยัน',
+    reschedule_requested: 'เจ้าของบ้านขอเลื่อนนัด',
   },
   nextAppointment: 'นัดหมายถัดไป',
   latestUpdates: 'อัปเดตล่าสุด',
   openIssues: 'มีเรื่องค้าง %{count} เรื่อง',
   noOpenIssues: 'ไม่มีเรื่องค้าง',
-  resolvedIssues: 'แก้ไขแล้ว รอปิด %{count} เรื่อง',
+  resolvedIssues: 'เรียบร้อยแล้ว รอปิด %{count} เรื่อง',
   section: {
     update: 'อัปเดต',
     stage: 'งวดงาน',

@@ -13,7 +13,7 @@ export const waiting: Thai<typeof english> = {
     inspection: 'รอตรวจรับ',
     rework: 'รอแก้ไขงาน',
     answer: 'รอรับเรื่อง',
-    fix: 'รอแก้ไข',
+    fix: 'รอดำเนินการ',
     closing: 'รอปิดเรื่อง',
   },
   days: '%{count} วัน',

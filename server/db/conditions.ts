@@ -11,13 +11,15 @@ export class Conditions {
     return this;
   }
 
-  /** Keeps the rows whose `search_key` holds every word of the query. */
-  matching(query: string): this {
+  /** Keeps the rows whose `search_key` holds every word of the query. `within` may put that test on other tables. */
+  matching(query: string, within = (test: string): string => test): this {
     const patterns = searchWords(query)
       .sort((a, b) => b.length - a.length)
       .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
     // The index serves one pattern only, so it gets the longest.
-    return patterns.length ? this.and('search_key like ?', patterns[0]).and('search_key like all (?)', patterns) : this;
+    return patterns.length
+      ? this.and(within('search_key like (?::text[])[1] and search_key like all (?)'), patterns)
+      : this;
   }
 
   get sql(): string {

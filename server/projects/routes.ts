@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { may } from '@/domain/permissions';
 import { newProject, projectChange, whyNotSetStatus } from '@/domain/projects';
 import { inVisibleProjects, reachProject } from '../access/projects';
 import { adminRoute, route } from '../access/viewer';
@@ -11,12 +12,18 @@ import { planStages } from '../stages/planning';
 import { stagesOf } from '../stages/sql';
 import { sendAutomaticSurveys } from '../surveys/lifecycle';
 import { lockProject, touchUser, writeOnce, writeProject } from '../writes/write';
-import { deleteMember, insertMember, insertProject, membersOf, projects, updateProject } from './sql';
+import { deleteMember, insertMember, insertProject, membersOf, orByMember, projects, updateProject } from './sql';
 
 export const projectRoutes: Route[] = [
-  route('get', '/projects', (call) =>
-    listPage(call, projects, inVisibleProjects(call.viewer, 'id').matching(queryOf(call, searchQuery).q)),
-  ),
+  route('get', '/projects', (call) => {
+    // Anyone else could search their way to another member's phone number.
+    const within = may(call.viewer.role, 'administer') ? orByMember : undefined;
+    return listPage(
+      call,
+      projects,
+      inVisibleProjects(call.viewer, 'id').matching(queryOf(call, searchQuery).q, within),
+    );
+  }),
 
   adminRoute('post', '/projects', (call) => {
     const { id = randomUUID(), ...input } = bodyOf(call, newProject);

@@ -14,6 +14,10 @@ export const projects = table<Project>({
     progress_percent as "progressPercent", current_stage as "currentStage", iso(created_at) as "createdAt"`,
 });
 
+/** A project that passes the test, or has a member who does. */
+export const orByMember = (test: string): string => `id in (select id from projects where ${test}
+  union select project_id from project_members join users on users.id = user_id where ${test})`;
+
 function details({
   name,
   plotLabel,

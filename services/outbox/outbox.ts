@@ -64,22 +64,33 @@ export class Outbox {
 
   /**
    * Queues commands. If they are `editable`, the form's draft goes with them, to come back if they are refused. If that
-   * draft was itself a refused item's, they replace the item.
+   * draft was itself a refused item's, they take the item's place in the queue, ahead of whatever depends on it. A refused
+   * item also goes when the user does the same thing again.
    */
   add(commands: Command[], draftKey?: string, editable = commands.length === 1): Promise<void> {
     const { kept, newId } = this.parts;
     return this.change(async (tx) => {
+      const draft = draftKey && editable ? kept.get(`draft:${draftKey}`) : undefined;
+      const vacated = await tx.all<{ position: number }>('select position from outbox where id = ?', draftKey ?? '');
+      const redone = this.items
+        .get()
+        .filter(
+          (item) =>
+            item.state === 'refused' &&
+            commands.some((command) => JSON.stringify(command) === JSON.stringify(item.command)),
+        );
+      await this.removeIn(tx, [...(draftKey ? [draftKey] : []), ...redone.map(({ id }) => id)]);
       for (const command of commands) {
         const id = newId();
         await tx.run(
-          'insert into outbox (id, command, queued_at) values (?, ?, ?)',
+          'insert into outbox (position, id, command, queued_at) values (?, ?, ?, ?)',
+          vacated.pop()?.position ?? null,
           id,
           JSON.stringify(command),
           new Date().toISOString(),
         );
-        if (draftKey && editable) await kept.setIn(tx, `draft:${id}`, kept.get(`draft:${draftKey}`));
+        if (draft) await kept.setIn(tx, `draft:${id}`, draft);
       }
-      if (draftKey) await this.removeIn(tx, [draftKey]);
     });
   }
 

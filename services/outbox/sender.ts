@@ -25,7 +25,7 @@ export class Sender {
   /** For each item under way, how much of its present file has gone. */
   readonly progress = new Store<Record<string, number | undefined>>({});
   /** The latest refusal by the server, for the app to announce. */
-  readonly refused = new Store<OutboxRefusal | null>(null);
+  readonly refused = new Store<(OutboxRefusal & { command: Command }) | null>(null);
   private readonly line: Line;
   private readonly onSent: () => void;
   private readonly running = new Map<string, { lane: Lane; controller: AbortController }>();
@@ -93,7 +93,7 @@ export class Sender {
       const refusal = refusalIn(error);
       if (!refusal) throw error;
       await this.line.outbox.markRefused(item.id, refusal);
-      this.refused.set(refusal);
+      this.refused.set({ ...refusal, command: item.command });
     }
     this.onSent();
   }

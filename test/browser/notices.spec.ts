@@ -50,7 +50,7 @@ test('an appointment is rescheduled, confirmed and cancelled', async ({ house, o
   await customer.field('Reason').fill('Away that day');
   await customer.tap('Send request');
   await staff.tap(/^Site inspection.*Reschedule requested/);
-  await staff.tap('Propose a new time');
+  await staff.tap('Agree, or propose another time');
   await staff.tap('Send to the homeowner');
   await customer.text('To be confirmed').waitFor();
   await customer.tap('Confirm');

@@ -66,7 +66,7 @@ test('a proxy’s 413 in HTML is a visible refusal that keeps the draft and file
   await phone.submit(update(house));
   await phone.drain();
   expect(phone.outbox).toMatchObject([{ command: tooLarge, state: 'refused', refusal: { code: 'request_too_large' } }]);
-  expect(sender.refused.get()).toEqual({ code: 'request_too_large' });
+  expect(sender.refused.get()).toEqual({ code: 'request_too_large', command: tooLarge });
   expect(kept.get(`draft:${phone.outbox[0].id}`)).toEqual(tooLarge.body);
   expect(await house.list('updates')).toHaveLength(1);
 
@@ -183,4 +183,41 @@ test('a reply to a defect report that is still pending waits for it', async () =
   await phone.drain();
   expect(phone.outbox).toEqual([]);
   expect(await house.staff.list(`/issues/${id}/messages`)).toMatchObject([{ text: 'By the door' }]);
+});
+
+test('an item that is stopped and edited keeps its place ahead of what depends on it', async () => {
+  const { house, phone } = await onSite();
+  const { stageId, issueIds } = await house.reject(1);
+  await phone.sync();
+  const { outbox, sender } = phone.workspace;
+  const resolve = (note) => ({
+    ...commandFor(house, 'moveIssue', { status: 'resolved', note, photoIds: [] }, issueIds[0]),
+    stageId,
+  });
+  phone.link.cut();
+  await outbox.add([resolve('Pathced'), commandFor(house, 'markReady', undefined, stageId)]);
+  const [{ id }] = phone.outbox;
+  await sender.cancel(id);
+  await outbox.add([resolve('Patched')], id);
+  await phone.launch();
+  phone.link.restore();
+  await phone.drain();
+  expect(phone.outbox).toEqual([]);
+  expect((await house.stage(1)).status).toBe('ready_for_inspection');
+});
+
+test('ticks fall with a refused start, and starting again clears that refusal', async () => {
+  const { house, phone } = await onSite();
+  const stage = await house.stage(1);
+  const start = commandFor(house, 'startStage', undefined, stage.id);
+  await company.admin.ok('PATCH', house.path, { status: 'on_hold' });
+  await phone.workspace.outbox.add([start, tick(house, stage, stage.checklist[0])]);
+  await phone.drain();
+  expect(phone.outbox.map(({ refusal }) => refusal.code)).toEqual(['project_on_hold', 'stage_not_started']);
+  expect(await house.stage(1)).toEqual(stage);
+
+  await company.admin.ok('PATCH', house.path, { status: 'active' });
+  await phone.workspace.outbox.add([start]);
+  await phone.drain();
+  expect(phone.outbox.map(({ command }) => command.type)).toEqual(['tickItem']);
 });

@@ -14,6 +14,7 @@ beforeAll(async () => {
   const onePhoto = async (by) => ({ photoIds: [(await house.photo({}, by)).id] });
 
   const { id, checklist } = await house.stage(1);
+  await house.staff.post(`/stages/${id}/start`);
   await house.update({ stageId: id, ...(await onePhoto()) });
   await house.staff.ok('PATCH', `/stages/${id}/checklist/${checklist[0].id}`, { done: true, ...(await onePhoto()) });
   const { issueIds } = await house.reject(1, await onePhoto(house.customer));

@@ -9,6 +9,8 @@ import { useRecords } from '@/hooks/useRecords';
 import { useText } from '@/hooks/useText';
 import { useMay, useUser } from '@/hooks/useUser';
 
+const busiestFirst = ['active', 'on_hold', 'handed_over'] as const;
+
 export default function Home(): ReactNode {
   const { t } = useText();
   const { displayName } = useUser();
@@ -21,7 +23,7 @@ export default function Home(): ReactNode {
         <CompanyProjects />
       ) : (
         <List
-          items={projects}
+          items={projects && busiestFirst.flatMap((wanted) => projects.filter(({ status }) => status === wanted))}
           row={(project) => <ProjectCard project={project} />}
           empty={<EmptyState icon="home-outline" title={t('projects.empty')} hint={t('projects.emptyHint')} />}
         />
