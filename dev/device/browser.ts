@@ -13,7 +13,17 @@ async function save(path: string): Promise<void> {
   link.click();
 }
 
+/**
+ * On a phone, a screen keeps its layout behind the next one. In a browser the router takes it away, and a list whose rows
+ * then measure nothing draws every one of them.
+ */
+function keepCoveredScreensLaidOut(): void {
+  const textContent = '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }';
+  document.head.append(Object.assign(document.createElement('style'), { textContent }));
+}
+
 export function browserPorts(serverUrl: string): Ports {
+  keepCoveredScreensLaidOut();
   return {
     DatePicker: BrowserDatePicker,
     device: {

@@ -32,7 +32,7 @@ function enlargeText(scale) {
 function scrollDown() {
   const scrolls = [...document.querySelectorAll('div')].filter(
     (each) =>
-      each.checkVisibility() &&
+      each.checkVisibility({ visibilityProperty: true }) &&
       each.scrollHeight > each.clientHeight + each.scrollTop + 80 &&
       getComputedStyle(each).overflowY === 'auto',
   );
