@@ -1,8 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
+
+/** Each hash holds 19 MB and one of Node's four threads, so a rush of sign-ins must leave some for files. */
+const inTurn = pLimit(2);
 
 /** Argon2id with the library's defaults. The same letters match however a keyboard composed them. */
-export const hashPassword = (password: string): Promise<string> => hash(password.normalize('NFKC'));
+export const hashPassword = (password: string): Promise<string> => inTurn(() => hash(password.normalize('NFKC')));
 
 /**
  * A password pasted with a stray space around it matches too. Takes as long without a stored hash as with one, so that
@@ -11,7 +15,7 @@ export const hashPassword = (password: string): Promise<string> => hash(password
 export async function passwordMatches(stored: string | undefined, password: string): Promise<boolean> {
   for (const typed of new Set([password, password.trim()])) {
     if (!stored) await hashPassword(typed);
-    else if (await verify(stored, typed.normalize('NFKC'))) return true;
+    else if (await inTurn(() => verify(stored, typed.normalize('NFKC')))) return true;
   }
   return false;
 }
