@@ -213,9 +213,11 @@ async function states({ open, bareHouse }, see) {
   await here('refused-draft');
 }
 
-/** Runs in the page: makes a built-in method throw, until the next load. */
+/** Runs in the page: makes a built-in method throw, until `mend` is called. */
 function breakMethod([type, method, message]) {
-  globalThis[type].prototype[method] = () => {
+  const { prototype } = globalThis[type];
+  globalThis.mend = Object.assign.bind(null, prototype, { [method]: prototype[method] });
+  prototype[method] = () => {
     throw new Error(message);
   };
 }
@@ -242,6 +244,7 @@ async function mishaps({ open, bareHouse }, see) {
   await fail('refused');
   await page.evaluate(breakMethod, ['IDBObjectStore', 'put', ON_PURPOSE]);
   await fail('no_space');
+  await page.evaluate('void mend()');
   await here('downloads-failed');
 
   await house.update({ text: 'เทพื้นชั้นสองแล้ว' });
@@ -250,7 +253,10 @@ async function mishaps({ open, bareHouse }, see) {
   await page.evaluate(breakMethod, ['Date', 'toISOString', ON_PURPOSE]);
   await tab(t('projects.section.update'));
   await text(t('common.crashed')).waitFor();
+  await page.evaluate('void mend()');
   await here('crash');
+  await tap(t('common.retry'));
+  await text('บ้านคุณสุดา').first().waitFor();
 }
 
 async function office({ open, admin, house, owner }, see) {

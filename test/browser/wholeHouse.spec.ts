@@ -52,7 +52,7 @@ test('a whole house: eight stages, two rounds of rework, an offline inspection, 
 
   await admin.tab('Details');
   await admin.radio('Handed over').click();
-  await admin.tap('Save');
+  await admin.confirm('Hand over the house');
   await expect(customer.text('Handed over')).toBeVisible();
 });
 
