@@ -46,7 +46,7 @@ export function List<Item extends object>({
   row,
   headingOf,
   header,
-  columns,
+  columns = 1,
   more,
   ...state
 }: Props<Item>): ReactNode {
@@ -83,7 +83,9 @@ export function List<Item extends object>({
       onScroll={({ nativeEvent }) => setNearTop(nativeEvent.contentOffset.y < NEAR_TOP)}
       maintainVisibleContentPosition={{ disabled: nearTop }}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={header ? <Column style={styles.cell}>{header}</Column> : null}
+      ListHeaderComponent={
+        header ? <Column style={[styles.cell, columns > 1 && styles.across]}>{header}</Column> : null
+      }
       ListEmptyComponent={
         <View style={styles.cell}>
           <Nothing {...state} />
@@ -94,6 +96,7 @@ export function List<Item extends object>({
 }
 
 const styles = StyleSheet.create({
+  across: { maxWidth: '100%' },
   content: { paddingVertical: space.l },
   cell: { ...capped, paddingHorizontal: space.l, paddingBottom: space.m },
 });

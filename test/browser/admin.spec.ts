@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { sizes } from '../support/browser';
+import { settled, sizes } from '../support/browser';
+import { projectInput } from '../support/company';
 import { test } from './fixtures';
 
 test('a schedule being edited follows an acceptance, and shows which line is at fault', async ({ company, open }) => {
@@ -30,4 +31,18 @@ test('a schedule being edited follows an acceptance, and shows which line is at 
   await expect
     .poll(() => house.stage(4))
     .toMatchObject({ amount: '300000.00', checklist: [{ text: 'Keys' }, { text: 'Second item' }] });
+});
+
+test('a row that arrives at the top of a list shows there', async ({ company, open }) => {
+  for (let count = 0; count < 12; count++) await company.admin.post('/projects', projectInput());
+  const app = await open(company.admin, { viewport: sizes.tablet });
+  await app.tab('Admin');
+  await app
+    .button(/^Test house 0%/)
+    .first()
+    .waitFor();
+  await company.admin.post('/projects', { ...projectInput(), name: 'Newest house' });
+  await app.button(/^Newest house 0%/).waitFor();
+  await settled(app.page);
+  await expect(app.button('New project')).toBeInViewport({ ratio: 1 });
 });
