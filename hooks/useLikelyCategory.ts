@@ -17,9 +17,9 @@ export function useLikelyCategory(
   stage: Pick<Stage, 'id' | 'title'> | null,
 ): PhotoCategory | undefined {
   const photos = useRecords('photo', { projectId, limit: RECENT_PHOTOS });
-  const last = photos?.find(
-    ({ stageId, sourceType }) =>
-      stageId === (stage?.id ?? null) && (sourceType === 'update' || sourceType === 'checklist'),
-  );
+  const ofStage = photos?.filter(({ stageId }) => stageId === (stage?.id ?? null)) ?? [];
+  const last =
+    ofStage.find(({ sourceType }) => sourceType === 'update') ??
+    ofStage.find(({ sourceType }) => sourceType === 'checklist');
   return photos && (last?.category ?? namedIn(stage?.title ?? '') ?? 'other');
 }

@@ -12,6 +12,9 @@ import { useCounts } from './useRecords';
 import { useStore } from './useStore';
 import { useText } from './useText';
 
+/** Each push takes the last one's place, so that a run of them does not fill the screen. The inbox has them all. */
+const PUSH_TOAST = 'push';
+
 /** How many notices are unread: all, or those about one record. */
 export const useUnread = (targetId?: string): number => useCounts('notification', { parentId: targetId })?.unread ?? 0;
 
@@ -56,10 +59,10 @@ export function useOpenedNotices(signedIn: boolean): void {
       push?.onOpen((target) => open(target)),
       push?.onReceive((message) => {
         const onClick = (): void => {
-          toast.dismiss(id);
+          toast.dismiss(PUSH_TOAST);
           open(message);
         };
-        const id = toast(message.title, { description: message.body, action: { label: label(), onClick } });
+        toast(message.title, { id: PUSH_TOAST, description: message.body, action: { label: label(), onClick } });
       }),
     ];
     return () => watching.forEach((stop) => stop?.());

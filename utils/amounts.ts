@@ -13,5 +13,5 @@ export const formatShare = (share: number): string => `${Math.round(share * 100)
 
 export function formatSize(bytes: number): string {
   const kilobytes = Math.ceil(bytes / KILOBYTE);
-  return kilobytes < 1000 ? `${kilobytes} KB` : `${(bytes / KILOBYTE ** 2).toFixed(1)} MB`;
+  return kilobytes < 1000 ? `${kilobytes}\u00a0KB` : `${(bytes / KILOBYTE ** 2).toFixed(1)}\u00a0MB`;
 }

@@ -24,7 +24,7 @@ export const formatTime = (instant: string): string => format(inBangkok(instant)
 /** The date and time in Bangkok. */
 export function formatInstant(instant: string, locale: Locale): string {
   const day = formatDay(bangkokDay(instant), locale);
-  return locale === 'th' ? `${day} ${formatTime(instant)} น.` : `${day}, ${formatTime(instant)}`;
+  return locale === 'th' ? `${day} ${formatTime(instant)}\u00a0น.` : `${day}, ${formatTime(instant)}`;
 }
 
 /** The instant by the device's own clock, or null where that is the same as Bangkok's. */

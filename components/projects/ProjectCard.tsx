@@ -31,8 +31,8 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
   return (
     <Card style={styles.card} onPress={() => router.push(`/projects/${id}`)}>
       <View style={styles.strip} />
-      <Row top>
-        <Text size="heading" bold grow>
+      <Row wrap>
+        <Text size="heading" bold style={styles.name}>
           {name}
         </Text>
         <Pill {...projectLooks[status]} label={t(`projects.status.${status}`)} />
@@ -48,5 +48,6 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
 
 const useStyles = themedStyles(({ tones }) => ({
   card: { overflow: 'hidden', paddingVertical: space.l + space.xs, borderRadius: radius.xl },
+  name: { flexGrow: 1, maxWidth: '100%' },
   strip: { position: 'absolute', top: 0, left: 0, right: 0, height: space.xs, backgroundColor: tones.primary.fill },
 }));

@@ -7,7 +7,6 @@ import { useNow } from '@/hooks/useNow';
 import type { ListReading } from '@/hooks/useServer';
 import { useText } from '@/hooks/useText';
 import { pathTo } from '@/utils/links';
-import { dotted } from '@/utils/lists';
 import { Card } from '../common/Card';
 import { optionsOf } from '../common/Chips';
 import { IconTile } from '../common/Icon';
@@ -32,9 +31,14 @@ function WaitingCard({ item }: { item: WaitingItem }): ReactNode {
           <Text bold numberOfLines={2}>
             {item.title}
           </Text>
-          <Text size="small" muted>
-            {dotted(item.projectName, item.plotLabel)}
-          </Text>
+          <Column gap="none">
+            <Text size="small" numberOfLines={1} ellipsizeMode="middle">
+              {item.projectName}
+            </Text>
+            <Text size="caption" muted numberOfLines={1}>
+              {item.plotLabel}
+            </Text>
+          </Column>
           <Row wrap gap="xs">
             <Pill tone="primary" label={t(`waiting.for.${item.waitsFor}`)} />
             <Pill

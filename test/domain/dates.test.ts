@@ -16,7 +16,7 @@ test.each([
   expect(formatDay('2027-01-08', 'th')).toBe('8 ม.ค. 2570');
   expect(formatDay('2028-02-29', 'th')).toBe('29 ก.พ. 2571');
   expect(formatDay('2028-02-29', 'en')).toBe('29 Feb 2028');
-  expect(formatInstant('2027-12-31T17:00:00Z', 'th')).toBe('1 ม.ค. 2571 00:00 น.');
+  expect(formatInstant('2027-12-31T17:00:00Z', 'th')).toBe('1 ม.ค. 2571 00:00\u00a0น.');
   expect(toWallClock('2028-02-28T19:30:00Z')).toBe('2028-02-29T02:30');
   expect(fromWallClock('2028-02-29T02:30')).toBe('2028-02-28T19:30:00.000Z');
 });
