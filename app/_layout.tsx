@@ -16,9 +16,14 @@ const typefaces = {
   [fonts.bold]: require('@/assets/fonts/IBMPlexSansThai-SemiBold.ttf'),
 };
 
+/** On its own, so that following the route does not draw the navigator again. */
+function Notices(): null {
+  useOpenedNotices(useAccess() === 'signedIn');
+  return null;
+}
+
 function Routes(): ReactNode {
   const access = useAccess();
-  useOpenedNotices(access === 'signedIn');
   useEffect(() => hide(), []);
   return (
     <Stack screenOptions={{ headerShown: false }}>
@@ -39,5 +44,14 @@ function Routes(): ReactNode {
 export default function RootLayout(): ReactNode {
   const [fontsLoaded, fontError] = useFonts(typefaces);
   const access = useAccess();
-  return <Themed>{(fontsLoaded || fontError) && access !== 'loading' && <Routes />}</Themed>;
+  return (
+    <Themed>
+      {(fontsLoaded || fontError) && access !== 'loading' && (
+        <>
+          <Routes />
+          <Notices />
+        </>
+      )}
+    </Themed>
+  );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { headline } from '@/domain/inspectionRules';
 import { newInspection, type Finding, type Inspection, type NewInspection } from '@/domain/inspections';
@@ -41,8 +42,8 @@ export function useQueuedDecision(stageId: string): Local<'inspection'> | undefi
 
 interface NotedDefects {
   noted: FindingValues[];
-  /** Puts a blank defect, for a checklist item, at the top of the report. */
-  startOn: (itemId: string) => void;
+  /** Opens the report on what is noted and, given a checklist item, with a blank defect for it at the top. */
+  openReport: (itemId?: string) => void;
   forget: () => void;
 }
 
@@ -52,7 +53,11 @@ export function useNotedDefects(stageId: string): NotedDefects {
   const noted = draft?.defects.filter(isWritten) ?? [];
   return {
     noted,
-    startOn: (itemId) => setDraft({ comment: '', reservations: [], defects: [blankFinding(itemId), ...noted] }),
+    openReport(itemId) {
+      const defects = itemId ? [blankFinding(itemId), ...noted] : noted;
+      setDraft(defects.length ? { comment: '', defects, reservations: [] } : undefined);
+      router.push(`/stages/${stageId}/report`);
+    },
     forget: () => setDraft(undefined),
   };
 }
@@ -117,5 +122,13 @@ export function useDecision(stage: Stage, result: Inspection['result']): Decisio
   });
   // A blank defect, just begun from a checklist item, is not an earlier draft.
   const [written] = useState(() => result === 'accepted' || form.getValues('defects')?.every(isWritten));
-  return { form: { ...form, restored: form.restored && written }, obstacle };
+  /** Findings that were begun and left blank go first, unless a report would then have none. */
+  function submit(): void {
+    const name = result === 'rejected' ? 'defects' : 'reservations';
+    const findings = form.getValues(name).filter(isWritten);
+    if (findings.length < form.getValues(name).length && (findings.length || result === 'accepted'))
+      form.setValue(name, findings);
+    form.submit();
+  }
+  return { form: { ...form, submit, restored: form.restored && written }, obstacle };
 }

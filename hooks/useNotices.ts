@@ -1,16 +1,15 @@
 import { useLinkingURL } from 'expo-linking';
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { toast } from 'sonner-native';
 import { usePorts } from '@/contexts/PortsContext';
 import { useWorkspace } from '@/contexts/WorkspaceContext';
-import { MAX_READ_AT_ONCE, type Target } from '@/domain/notifications';
+import { MAX_READ_AT_ONCE, type PushMessage, type Target } from '@/domain/notifications';
 import { listRecords } from '@/services/cache/records';
 import { pathTo, targetOf } from '@/utils/links';
 import { useAttempt } from './useFailure';
 import { useCounts } from './useRecords';
 import { useStore } from './useStore';
-import { useText } from './useText';
 
 /** Each push takes the last one's place, so that a run of them does not fill the screen. The inbox has them all. */
 const PUSH_TOAST = 'push';
@@ -44,7 +43,7 @@ export function useSeen(targetId: string): void {
 /** Opens the record that a push, a reminder or a link names. Until someone is signed in, it is held. */
 export function useOpenedNotices(signedIn: boolean): void {
   const { push, notifier } = usePorts().device;
-  const { t } = useText();
+  const showing = usePathname();
   const url = useLinkingURL();
   const held = useRef<Target>(undefined);
 
@@ -52,18 +51,18 @@ export function useOpenedNotices(signedIn: boolean): void {
     if (signedIn) router.push(pathTo(target));
     else held.current = target;
   });
-  const label = useEffectEvent(() => t('common.open'));
+  const announce = useEffectEvent((message: PushMessage) => {
+    const onPress = (): void => {
+      toast.dismiss(PUSH_TOAST);
+      open(message);
+    };
+    if (pathTo(message) !== showing) toast(message.title, { id: PUSH_TOAST, description: message.body, onPress });
+  });
   useEffect(() => {
     const watching = [
       notifier.onOpen((target) => open(target)),
       push?.onOpen((target) => open(target)),
-      push?.onReceive((message) => {
-        const onClick = (): void => {
-          toast.dismiss(PUSH_TOAST);
-          open(message);
-        };
-        toast(message.title, { id: PUSH_TOAST, description: message.body, action: { label: label(), onClick } });
-      }),
+      push?.onReceive((message) => announce(message)),
     ];
     return () => watching.forEach((stop) => stop?.());
   }, [notifier, push]);

@@ -21,14 +21,21 @@ function Actions({ appointment }: { appointment: Appointment }): ReactNode {
   const { id, status, startAt } = appointment;
   const reschedule = (): void => router.push(`/appointments/${id}/reschedule`);
   if (useMay('answerAppointment')) {
+    const asked = status === 'reschedule_requested';
     return (
       <Row wrap>
-        <Button grow={1} kind="soft" label={t('appointments.askToMove')} onPress={reschedule} />
+        <Button
+          grow={1}
+          kind="soft"
+          label={t(asked ? 'appointments.changeRequest' : 'appointments.askToMove')}
+          onPress={reschedule}
+        />
         {status !== 'confirmed' && (
           <Button
             grow={2}
-            icon="checkmark"
-            label={t('appointments.confirm')}
+            {...(asked
+              ? { kind: 'soft', label: t('appointments.keepTime') }
+              : { icon: 'checkmark', label: t('appointments.confirm') })}
             onPress={() => move({ status: 'confirmed', seenStartAt: startAt })}
           />
         )}

@@ -67,5 +67,5 @@ export function SyncBanner(): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { paddingLeft: space.l, paddingRight: space.s },
-  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: 2 },
+  message: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s, paddingVertical: space.xs },
 });

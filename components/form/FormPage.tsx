@@ -4,6 +4,7 @@ import type { AppForm } from '@/hooks/forms/useAppForm';
 import type { DraftForm } from '@/hooks/forms/useDraftForm';
 import { useText } from '@/hooks/useText';
 import { Button, type ButtonProps } from '../common/Button';
+import { Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Footer, Page } from '../common/Screen';
 import { ConfirmButton } from '../common/Sheet';
@@ -48,6 +49,8 @@ export function DraftNotice<Values extends FieldValues>({
 interface Props<Values extends FieldValues> {
   form: AppForm<Values> | DraftForm<Values>;
   submit: Omit<ButtonProps, 'onPress'>;
+  /** Another way on, beside the button. */
+  other?: ButtonProps;
   askFirst?: { question: string; consequence: string };
   /** Stays in view above the button. */
   summary?: ReactNode;
@@ -58,11 +61,12 @@ interface Props<Values extends FieldValues> {
 export function FormPage<Values extends FieldValues>({
   form,
   submit,
+  other,
   askFirst,
   summary,
   children,
 }: Props<Values>): ReactNode {
-  const button = { ...submit, busy: form.busy, onPress: form.submit };
+  const button = { ...submit, grow: 1, busy: form.busy, onPress: form.submit };
   return (
     <>
       <Page>
@@ -72,7 +76,10 @@ export function FormPage<Values extends FieldValues>({
       <Footer>
         {summary}
         <FormFailure form={form} />
-        {askFirst ? <ConfirmButton {...button} {...askFirst} /> : <Button {...button} />}
+        <Row wrap>
+          {other && <Button grow={1} kind="soft" {...other} />}
+          {askFirst ? <ConfirmButton {...button} {...askFirst} /> : <Button {...button} />}
+        </Row>
       </Footer>
     </>
   );

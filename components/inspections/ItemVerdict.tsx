@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { ChecklistItem, Stage } from '@/domain/stages';
 import { useLookedAt, useNotedDefects } from '@/hooks/useInspection';
@@ -11,12 +10,8 @@ import { Row } from '../common/Layout';
 export function ItemVerdict({ stage, item }: { stage: Stage; item: ChecklistItem }): ReactNode {
   const { t } = useText();
   const { passed, toggle } = useLookedAt(stage);
-  const { noted, startOn } = useNotedDefects(stage.id);
+  const { noted, openReport } = useNotedDefects(stage.id);
   const faulted = noted.some(({ checklistItemId }) => checklistItemId === item.id);
-  function report(): void {
-    if (!faulted) startOn(item.id);
-    router.push(`/stages/${stage.id}/report`);
-  }
   return (
     <Row wrap role="group" aria-label={item.text}>
       {!faulted && (
@@ -28,7 +23,7 @@ export function ItemVerdict({ stage, item }: { stage: Stage; item: ChecklistItem
         tone="danger"
         icon={faulted ? 'warning' : 'warning-outline'}
         label={t(faulted ? 'inspections.defectNoted' : 'inspections.noteDefect')}
-        onPress={report}
+        onPress={() => openReport(faulted ? undefined : item.id)}
       />
     </Row>
   );

@@ -3,7 +3,6 @@ import type { Stage } from '@/domain/stages';
 import { goBack } from '@/hooks/navigation';
 import { useDecision } from '@/hooks/useInspection';
 import { useText } from '@/hooks/useText';
-import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { FormPage } from '../form/FormPage';
@@ -16,6 +15,7 @@ export function ReportForm({ stage }: { stage: Stage }): ReactNode {
     <FormPage
       form={form}
       submit={{ icon: 'send', label: t(obstacle ? 'inspections.sendAsIssues' : 'inspections.sendReport') }}
+      other={obstacle ? undefined : { label: t('inspections.keepInspecting'), onPress: goBack }}
       summary={obstacle && <Notice text={problem(obstacle)} />}
     >
       {!obstacle && (
@@ -24,7 +24,6 @@ export function ReportForm({ stage }: { stage: Stage }): ReactNode {
         </Text>
       )}
       <FindingsField form={form} name="defects" stage={stage} />
-      {!obstacle && <Button kind="plain" label={t('inspections.keepInspecting')} onPress={goBack} />}
     </FormPage>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { issueLooks } from '@/constants/looks';
+import { isUnresolved } from '@/domain/issueRules';
 import type { Issue } from '@/domain/issues';
 import { useText } from '@/hooks/useText';
 import { dotted } from '@/utils/lists';
@@ -14,9 +15,30 @@ import { IssueActions } from './IssueActions';
 import { IssuePills } from './IssuePills';
 import { Thread } from './Thread';
 
-export function IssueDetail({ issue }: { issue: Issue }): ReactNode {
+function History({ issue: { timeline } }: { issue: Issue }): ReactNode {
   const { t, instant } = useText();
-  const { title, description, place, timeline } = issue;
+  return (
+    <Section title={t('issues.timeline')}>
+      <Card>
+        <Timeline label={t('issues.timeline')}>
+          {timeline.map(({ status, byName, at, note, photoIds }, index) => (
+            <TimelineStop key={index} {...issueLooks[status]} last={index === timeline.length - 1}>
+              <Text bold>{t(status === 'open' && index > 0 ? 'issues.reopened' : `issues.status.${status}`)}</Text>
+              <Text size="caption" muted>
+                {dotted(byName, instant(at))}
+              </Text>
+              {note ? <Text size="small">{note}</Text> : null}
+              <PhotoStrip ids={photoIds} />
+            </TimelineStop>
+          ))}
+        </Timeline>
+      </Card>
+    </Section>
+  );
+}
+
+export function IssueDetail({ issue }: { issue: Issue }): ReactNode {
+  const { title, description, place } = issue;
   return (
     <Page>
       <Card>
@@ -30,23 +52,10 @@ export function IssueDetail({ issue }: { issue: Issue }): ReactNode {
         <StageLink stageId={issue.stageId} />
         <IssueActions issue={issue} />
       </Card>
-      <Section title={t('issues.timeline')}>
-        <Card>
-          <Timeline label={t('issues.timeline')}>
-            {timeline.map(({ status, byName, at, note, photoIds }, index) => (
-              <TimelineStop key={index} {...issueLooks[status]} last={index === timeline.length - 1}>
-                <Text bold>{t(`issues.status.${status}`)}</Text>
-                <Text size="caption" muted>
-                  {dotted(byName, instant(at))}
-                </Text>
-                {note ? <Text size="small">{note}</Text> : null}
-                <PhotoStrip ids={photoIds} />
-              </TimelineStop>
-            ))}
-          </Timeline>
-        </Card>
-      </Section>
+      {/* The conversation leads until the issue is resolved; from then on, what was done. */}
+      {!isUnresolved(issue) && <History issue={issue} />}
       <Thread issue={issue} />
+      {isUnresolved(issue) && <History issue={issue} />}
     </Page>
   );
 }

@@ -38,7 +38,7 @@ export function PhotoStrip({ ids, columns = 4, all, still, stageId }: Props): Re
               style={{ aspectRatio: columns > 2 ? 1 : 4 / 3 }}
             />
             {rest > 0 && (
-              <View style={[StyleSheet.absoluteFill, styles.rest]}>
+              <View style={[columns === 1 ? styles.corner : StyleSheet.absoluteFill, styles.rest]}>
                 <Text bold style={styles.count}>{`+${rest}`}</Text>
               </View>
             )}
@@ -75,5 +75,6 @@ const useStyles = themedStyles(({ colors }) => ({
   strip: { flexDirection: 'row', flexWrap: 'wrap', margin: -GUTTER },
   cell: { padding: GUTTER },
   rest: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.m, backgroundColor: colors.scrim },
+  corner: { position: 'absolute', right: space.xs, bottom: space.xs, paddingHorizontal: space.s },
   count: { color: colors.onFill },
 }));

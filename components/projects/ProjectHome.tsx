@@ -49,7 +49,7 @@ export function ProjectHome({ project }: { project: Project }): ReactNode {
   const projectId = project.id;
   const updates = useRecords('update', { projectId, limit: SEARCHED_FOR_A_PHOTO });
   const next = useRecords('appointment', { projectId })?.find((appointment) => isUpcoming(appointment, now));
-  const seeAll = (
+  const seeAll = updates?.length !== 0 && (
     <Button
       small
       kind="plain"

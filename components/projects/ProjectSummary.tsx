@@ -37,7 +37,9 @@ export function ProjectSummary({ project, photoId }: { project: Project; photoId
         ) : (
           <ListRow {...stageLooks.accepted} title={t('projects.allAccepted')} />
         )}
-        <ListRow icon="flag-outline" label={t('projects.plannedEnd')} title={day(project.plannedEndDate)} />
+        {status !== 'handed_over' && (
+          <ListRow icon="flag-outline" label={t('projects.plannedEnd')} title={day(project.plannedEndDate)} />
+        )}
       </Column>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { isBeingWorked, isChecklistLocked } from '@/domain/stageRules';
 import { useQueuedDecision } from '@/hooks/useInspection';
@@ -23,6 +23,8 @@ export function StageDetail({ stage }: { stage: Local<'stage'> }): ReactNode {
   const inspecting = inspects && stage.status === 'ready_for_inspection' && !queued;
   const page = useRef<ScrollView>(null);
   const tops = useRef({ checklist: 0, defects: 0 });
+  // What came of a decision shows at the top.
+  useEffect(() => void page.current?.scrollTo({ y: 0, animated: false }), [inspecting]);
   return (
     <ProjectScreen title={t('stages.numbered', { order: stage.order })} projectId={stage.projectId}>
       <Page ref={page}>

@@ -16,7 +16,11 @@ function Dates({ label, start, end }: { label: string; start: string | null; end
   const [from, to] = [start && day(start), end && day(end)];
   if (!from && !to) return null;
   const span =
-    from && to ? `${from} – ${to}` : from ? t('stages.from', { day: from }) : t('stages.until', { day: `${to}` });
+    from && to
+      ? [...new Set([from, to])].join(' – ')
+      : from
+        ? t('stages.from', { day: from })
+        : t('stages.until', { day: `${to}` });
   return <Text size="caption" muted>{`${label}: ${span}`}</Text>;
 }
 

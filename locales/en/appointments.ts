@@ -39,4 +39,6 @@ export const appointments = {
   reminders: 'Appointment reminders',
   remindersBlocked: 'Notifications are off for Saoek, so it cannot remind you of appointments.',
   agree: 'Agree, or propose another time',
+  keepTime: 'Keep the first time',
+  changeRequest: 'Change the request',
 };

@@ -23,7 +23,7 @@ export const inspections = {
   report: 'Report defects',
   reportConsequence: 'The stage goes back to the team. You inspect again when every defect is resolved.',
   sendReport: 'Send report',
-  keepInspecting: 'Save and keep inspecting',
+  keepInspecting: 'Keep inspecting',
   sendAsIssues: 'Send as an ordinary issue',
   queued: {
     accepted: 'Your acceptance is waiting to be sent. It counts once it reaches the company.',

@@ -38,4 +38,5 @@ export const issues = {
   thread: 'Messages',
   reply: 'Your reply',
   sendReply: 'Send reply',
+  reopened: 'Reopened',
 };

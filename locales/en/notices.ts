@@ -33,4 +33,5 @@ export const notices = {
   resetSubject: 'Your code to reset your password',
   resetText:
     'Your Saoek code is %{code}. It works once, for %{minutes} minutes. If you did not ask for it, ignore this message.',
+  revision: 'Revised document',
 };

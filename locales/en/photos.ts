@@ -16,7 +16,7 @@ export const photos = {
   next: 'Next photo',
   tooMany: 'At most %{max} photos. The rest were left out',
   unreadable: '%{name} could not be opened as a picture. Choose another',
-  notAdded: 'That could not be added. Choose a picture, and check the free space on this device',
+  notAdded: 'No photos were added. Choose them one at a time, and check the free space',
   cameraRefused: 'Allow the camera in settings to take photos',
   categoryField: 'Photo category',
   category: {

@@ -42,4 +42,6 @@ export const appointments: Thai<typeof english> = {
   reminders: 'เตือนนัดหมาย',
   remindersBlocked: 'กรุณาเปิดการแจ้งเตือนของแอปเสาเอก เพื่อให้เราเตือนก่อนถึงเวลานัด',
   agree: 'ตกลง หรือเสนอเวลาอื่น',
+  keepTime: 'ใช้เวลาเดิม',
+  changeRequest: 'แก้ไขคำขอ',
 };

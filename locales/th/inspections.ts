@@ -19,7 +19,7 @@ export const inspections: Thai<typeof english> = {
   asReservations: 'ย้ายไปเป็นงานเก็บ',
   report: 'แจ้งข้อบกพร่อง',
   reportConsequence: 'ทีมงานจะแก้ไขงานงวดนี้ และแจ้งให้คุณตรวจอีกครั้งเมื่อแก้ครบทุกรายการ',
-  sendReport: 'ส่งรายการข้อบกพร่อง',
+  sendReport: 'ส่งให้ทีมงาน',
   keepInspecting: 'บันทึกและตรวจต่อ',
   sendAsIssues: 'แจ้งเป็นเรื่องทั่วไปแทน',
   queued: {

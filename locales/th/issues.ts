@@ -41,4 +41,5 @@ export const issues: Thai<typeof english> = {
   thread: 'ข้อความ',
   reply: 'ข้อความของคุณ',
   sendReply: 'ส่งข้อความ',
+  reopened: 'เปิดเรื่องอีกครั้ง',
 };

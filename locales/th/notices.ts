@@ -35,4 +35,5 @@ export const notices: Thai<typeof english> = {
   mail: 'เรียน คุณ %{name}\n\n%{title}\n%{body}\n\nดูรายละเอียดได้ในแอปเสาเอก: %{link}\n\n%{company}',
   resetSubject: 'รหัสยืนยันสำหรับตั้งรหัสผ่านใหม่',
   resetText: 'รหัสยืนยันแอปเสาเอกของคุณคือ %{code} ใช้ได้ครั้งเดียวภายใน %{minutes} นาที หากคุณไม่ได้เป็นผู้ขอ ไม่ต้องดำเนินการใด ๆ',
+  revision: 'มีเอกสารฉบับแก้ไข',
 };

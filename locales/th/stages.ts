@@ -16,7 +16,7 @@ export const stages: Thai<typeof english> = {
   toCome: 'งวดที่เหลือ',
   share: '%{percent}% ของงานทั้งหมด',
   planned: 'ตามแผน',
-  actual: 'ทำจริง',
+  actual: 'ทำงานจริง',
   from: 'เริ่ม %{day}',
   until: 'ภายใน %{day}',
   late: 'ช้ากว่าแผน %{count} วัน',

@@ -38,7 +38,7 @@ export async function storeDocument(call: Call, projectId: string, upload: Uploa
     await notifyMembers(write, 'all', {
       kind: 'document',
       targetId: document.id,
-      words: (t) => ({ title: t('notices.document'), body: name }),
+      words: (t) => ({ title: t(input.replacesId ? 'notices.revision' : 'notices.document'), body: name }),
     });
     return document;
   });

@@ -31,3 +31,20 @@ test('check 7: a downloaded receipt opens offline, also after a reload', async (
   await staff.confirm('Withdraw document');
   await expect(customer.text('No documents yet')).toBeVisible();
 });
+
+test('a new revision keeps the name, and leads back to the list', async ({ house, open }) => {
+  const first = await house.document({ name: 'Ground floor' });
+  const staff = await open(house.staff);
+  await staff.tap('Documents');
+  await staff.tap(staff.t('documents.more', { name: 'Ground floor' }));
+  await staff.tap('Upload a new revision');
+  await staff.attach('Choose files', [asFile('scan0042.pdf', pdf())]);
+  await staff.tap('Upload');
+
+  await expect(staff.toggle('Keep all offline')).toBeVisible();
+  await expect
+    .poll(() => house.list('documents'))
+    .toMatchObject([{ name: 'Ground floor', replacesId: first.id }, first]);
+  await staff.tap('Back');
+  await expect(staff.button('+ Update')).toBeVisible();
+});

@@ -32,7 +32,7 @@ test('a push opens its record, and leaves Back in reach', async ({ house, open }
   await app.tap('Documents');
   await house.update();
   const [toast, back] = [await app.text('New site update').boundingBox(), await app.button('Back').boundingBox()];
-  await app.text('Open').click();
+  await app.text('New site update').click();
   await expect(app.page.getByRole('heading', { name: 'Site update', exact: true })).toBeVisible();
   expect(toast.y + toast.height).toBeGreaterThan(back.y + back.height);
 });

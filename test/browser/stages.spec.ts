@@ -83,3 +83,21 @@ test('a defect report that loses keeps its text and photo, to go as an ordinary 
     .poll(() => house.list('issues'))
     .toMatchObject([{ description: 'The lintel is sagging', photoIds: [expect.any(String)] }]);
 });
+
+test('defects begun and left blank do not block a report, whose result then shows', async ({ house, open }) => {
+  await house.makeReady(1);
+  const app = await open(house.customer, { viewport: { width: 360, height: 520 } });
+  await app.tap(/^Ready for your inspection/);
+  await app.tap('Note a defect');
+  await app.field('What is wrong?').fill('The wall is cracked');
+  await app.tap('Keep inspecting');
+  await app.tap('Note a defect');
+  await app.tap('Back');
+  await app.tap('Report defects (1)');
+  await expect(app.field('What is wrong?')).toHaveValue('The wall is cracked');
+  await app.tap('Add another defect');
+  await app.tap('Send report');
+
+  await expect(app.text('In rework')).toBeInViewport();
+  expect(await house.list('issues')).toMatchObject([{ title: 'The wall is cracked' }]);
+});
