@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles } from '@/constants/styles';
-import { radius } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useText } from '@/hooks/useText';
 import { Tap } from '../common/Tap';
 import { Text } from '../common/Text';
