@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Document, DocumentMime, NewDocument } from '@/domain/documents';
-import type { Db } from '../db/database';
 import { table } from '../db/tables';
 import type { StoredFile } from '../media/store';
 import { recordRemoval } from '../projects/sql';
