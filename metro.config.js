@@ -5,7 +5,8 @@ const { getDefaultConfig } = require('expo/metro-config');
  * messages in other languages. Together they are 2.8 MB.
  */
 const unused = ({ originModulePath }, name) =>
-  ['@expo/vector-icons/MaterialCommunityIcons', 'expo-symbols'].includes(name) ||
+  name.endsWith('vector-icons/MaterialCommunityIcons') ||
+  name === 'expo-symbols' ||
   (/[\\/]zod[\\/]/.test(originModulePath) && name.startsWith('../locales/index.'));
 
 const config = getDefaultConfig(__dirname);

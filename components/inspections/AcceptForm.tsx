@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { blockingDefects } from '@/domain/stageRules';
 import type { Stage } from '@/domain/stages';
@@ -15,12 +15,21 @@ import { FormPage } from '../form/FormPage';
 import { TextField } from '../form/TextField';
 import { FindingsField } from './FindingsField';
 
+/** Confirm lies just where Accept was, and acceptance is final, so the second half of a double tap must miss it. */
+const DOUBLE_TAP_MS = 700;
+
 export function AcceptForm({ stage }: { stage: Stage }): ReactNode {
   const { t, problem, stageName } = useText();
   const { form, obstacle } = useDecision(stage, 'accepted');
   const reservations = useWatch({ control: form.control, name: 'reservations' });
   const { noted, forget } = useNotedDefects(stage.id);
   const stillOpen = blockingDefects(stage.id, useRecords('issue', { parentId: stage.id }) ?? []).length;
+
+  const [armed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function keepAsReservations(): void {
     form.setValue('reservations', [...reservations, ...noted]);
@@ -29,7 +38,7 @@ export function AcceptForm({ stage }: { stage: Stage }): ReactNode {
 
   const submit = obstacle
     ? { label: t('inspections.sendAsIssues'), disabled: !reservations.length }
-    : { label: t('inspections.confirmAccept'), icon: 'checkmark' as const };
+    : { label: t('inspections.confirmAccept'), icon: 'checkmark' as const, disabled: !armed };
   return (
     <FormPage form={form} submit={submit} summary={obstacle && <Notice tone="danger" text={problem(obstacle)} />}>
       <Card>

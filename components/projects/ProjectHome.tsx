@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { kindIcons } from '@/constants/looks';
 import { isUpcoming } from '@/domain/appointmentRules';
 import type { Project } from '@/domain/projects';
@@ -30,13 +31,17 @@ function OpenIssues({ projectId }: { projectId: string }): ReactNode {
     resolved = 0,
   } = useCounts('issue', { projectId }) ?? {};
   const count = open + acknowledged + underWay;
+  const [title = t('projects.noOpenIssues'), detail] = [
+    count > 0 && t('projects.openIssues', { count }),
+    resolved > 0 && t('projects.resolvedIssues', { count: resolved }),
+  ].filter((line) => line !== false);
   return (
     <Card>
       <ListRow
         icon={kindIcons.issue}
         tone={count ? 'waiting' : 'success'}
-        title={count ? t('projects.openIssues', { count }) : t('projects.noOpenIssues')}
-        detail={resolved ? t('projects.resolvedIssues', { count: resolved }) : null}
+        title={title}
+        detail={detail}
         onPress={() => router.push(`/projects/${projectId}/sections?tab=issue`)}
       />
     </Card>
@@ -46,6 +51,8 @@ function OpenIssues({ projectId }: { projectId: string }): ReactNode {
 export function ProjectHome({ project }: { project: Project }): ReactNode {
   const { t } = useText();
   const now = useNow();
+  const page = useRef<ScrollView>(null);
+  useScrollToTop(page);
   const projectId = project.id;
   const updates = useRecords('update', { projectId, limit: SEARCHED_FOR_A_PHOTO });
   const next = useRecords('appointment', { projectId })?.find((appointment) => isUpcoming(appointment, now));
@@ -63,7 +70,7 @@ export function ProjectHome({ project }: { project: Project }): ReactNode {
       subtitle={project.plotLabel}
       action={<AddButton projectId={projectId} section="update" />}
     >
-      <Page>
+      <Page ref={page}>
         <WaitingStages projectId={projectId} />
         <SurveyBanners projectId={projectId} answered={false} />
         <WaitingAppointment projectId={projectId} />

@@ -30,7 +30,7 @@ export const appointments = {
   preferredTime: 'Time that suits you',
   reason: 'Reason',
   sendRequest: 'Send request',
-  requested: 'Requested time (Thai time)',
+  requested: 'Requested time (Thai time), awaiting the team',
   complete: 'Mark completed',
   completeQuestion: 'Has this appointment taken place?',
   cancel: 'Cancel appointment',

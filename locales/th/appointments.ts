@@ -33,7 +33,7 @@ export const appointments: Thai<typeof english> = {
   preferredTime: 'เวลาที่คุณสะดวก',
   reason: 'เหตุผล',
   sendRequest: 'ส่งคำขอ',
-  requested: 'เวลาที่เจ้าของบ้านขอ (เวลาไทย)',
+  requested: 'เวลาที่ขอเลื่อน (เวลาไทย) รอทีมงานตอบ',
   complete: 'แจ้งเสร็จสิ้น',
   completeQuestion: 'นัดหมายนี้เสร็จสิ้นแล้วใช่ไหม',
   cancel: 'ยกเลิกนัด',

@@ -13,7 +13,7 @@ export const projects: Thai<typeof english> = {
   progress: 'ความคืบหน้า',
   awaitingYou: 'รอคุณตรวจรับ %{percent}%',
   awaiting: 'รอตรวจรับ %{percent}%',
-  inRework: 'กำลังแก้ไขงาน %{percent}%',
+  inRework: 'อีก %{percent}% รอแก้ไขงาน',
   currentStage: 'งวดปัจจุบัน',
   allAccepted: 'ตรวจรับครบทุกงวดแล้ว',
   plannedEnd: 'กำหนดแล้วเสร็จ',

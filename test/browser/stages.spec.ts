@@ -101,3 +101,21 @@ test('defects begun and left blank do not block a report, whose result then show
   await expect(app.text('In rework')).toBeInViewport();
   expect(await house.list('issues')).toMatchObject([{ title: 'The wall is cracked' }]);
 });
+
+test('the second half of a double tap on Accept does not confirm it', async ({ house, open }) => {
+  await house.makeReady(1);
+  const app = await open(house.customer);
+  await app.tap(/^Ready for your inspection/);
+  const firstDrawn = app.page.waitForFunction(() => {
+    const confirm = [...document.querySelectorAll('button')].find((each) =>
+      each.textContent.includes('Confirm acceptance'),
+    );
+    confirm?.click();
+    return confirm;
+  });
+  await app.tap('Accept');
+  await firstDrawn;
+
+  await expect(app.button('Confirm acceptance')).toBeEnabled();
+  expect((await house.stage(1)).status).toBe('ready_for_inspection');
+});
